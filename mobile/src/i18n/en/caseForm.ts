@@ -1,0 +1,1 @@
+export const caseForm = {} as const;

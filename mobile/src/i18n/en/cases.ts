@@ -1,0 +1,12 @@
+export const cases = {
+  type: { complaint: 'Complaint', request: 'Request', enquiry: 'Enquiry' },
+  status: {
+    new: 'New',
+    in_progress: 'In progress',
+    on_hold: 'On hold',
+    resolved: 'Resolved',
+    closed: 'Closed',
+  },
+  priority: { low: 'Low', medium: 'Medium', high: 'High' },
+  followUp: { due_today: 'Due today', overdue: 'Overdue' },
+} as const;

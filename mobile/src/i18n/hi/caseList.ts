@@ -1,0 +1,4 @@
+import type { caseList as source } from '../en/caseList';
+import type { Translation } from '../Translation';
+
+export const caseList: Translation<typeof source> = {};

@@ -1,0 +1,15 @@
+import type { cases as source } from '../en/cases';
+import type { Translation } from '../Translation';
+
+export const cases: Translation<typeof source> = {
+  type: { complaint: 'शिकायत', request: 'अनुरोध', enquiry: 'पूछताछ' },
+  status: {
+    new: 'नया',
+    in_progress: 'काम जारी',
+    on_hold: 'होल्ड पर',
+    resolved: 'हल हुआ',
+    closed: 'बंद',
+  },
+  priority: { low: 'कम', medium: 'मध्यम', high: 'ज़रूरी' },
+  followUp: { due_today: 'आज करना है', overdue: 'तारीख़ निकल गई' },
+};

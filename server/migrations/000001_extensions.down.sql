@@ -1,0 +1,1 @@
+DROP EXTENSION pgcrypto, btree_gin, pg_trgm;

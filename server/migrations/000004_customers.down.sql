@@ -1,0 +1,2 @@
+DROP TABLE customers;
+DROP FUNCTION advance_updated_at;

@@ -1,0 +1,2 @@
+DROP TABLE cases;
+DROP FUNCTION set_closed_at;

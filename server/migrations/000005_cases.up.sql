@@ -1,0 +1,45 @@
+CREATE TABLE cases (
+    id             uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    case_number    bigint NOT NULL UNIQUE GENERATED ALWAYS AS IDENTITY,
+    store_id       uuid NOT NULL REFERENCES stores,
+    customer_id    uuid NOT NULL REFERENCES customers,
+    type           text NOT NULL CHECK (type IN ('complaint', 'request', 'enquiry')),
+    category       text NOT NULL DEFAULT 'General' CHECK (char_length(category) BETWEEN 1 AND 60),
+    priority       text NOT NULL DEFAULT 'medium' CHECK (priority IN ('low', 'medium', 'high')),
+    title          text NOT NULL CHECK (char_length(title) BETWEEN 3 AND 120),
+    description    text NOT NULL DEFAULT '' CHECK (char_length(description) <= 2000),
+    status         text NOT NULL DEFAULT 'new'
+        CHECK (status IN ('new', 'in_progress', 'on_hold', 'resolved', 'closed')),
+    assignee_id    uuid NOT NULL REFERENCES staff_profiles,
+    follow_up_date date CHECK (follow_up_date BETWEEN '0001-01-01' AND '9999-12-31'),
+    created_by     uuid NOT NULL REFERENCES staff_profiles,
+    created_at     timestamptz NOT NULL DEFAULT now(),
+    updated_at     timestamptz NOT NULL DEFAULT now(),
+    closed_at      timestamptz,
+    CONSTRAINT cases_closed_at_check CHECK ((status = 'closed') = (closed_at IS NOT NULL))
+);
+
+-- The included columns let counts and workloads read the index alone.
+CREATE INDEX cases_open_by_store_idx ON cases (store_id, created_at DESC, id DESC)
+    INCLUDE (status, assignee_id, follow_up_date) WHERE status <> 'closed';
+
+CREATE INDEX cases_open_by_assignee_idx ON cases (assignee_id, store_id, created_at DESC, id DESC)
+    INCLUDE (status, follow_up_date) WHERE status <> 'closed';
+
+CREATE INDEX cases_by_customer_idx ON cases (customer_id, store_id, created_at DESC, id DESC);
+
+CREATE TRIGGER advance_updated_at
+    BEFORE UPDATE OF store_id, customer_id, type, category, priority, title, description, status,
+        assignee_id, follow_up_date ON cases
+    FOR EACH ROW EXECUTE FUNCTION advance_updated_at();
+
+CREATE FUNCTION set_closed_at() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.closed_at := now();
+    RETURN NEW;
+END;
+$$;
+
+CREATE TRIGGER set_closed_at BEFORE INSERT OR UPDATE OF status ON cases
+    FOR EACH ROW WHEN (NEW.status = 'closed' AND NEW.closed_at IS NULL)
+    EXECUTE FUNCTION set_closed_at();

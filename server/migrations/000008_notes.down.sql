@@ -1,0 +1,1 @@
+DROP TABLE attachments, case_notes;

@@ -1,0 +1,2 @@
+DROP FUNCTION store_idempotency_key;
+DROP TABLE idempotency_keys;

@@ -1,0 +1,49 @@
+package validation
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+// MaxEmailLength is the longest address that SMTP can deliver to.
+const MaxEmailLength = 254
+
+const (
+	emailAtom   = `[\p{L}\p{M}\p{N}!#$%&'*+/=?^_{|}~-]+`
+	domainLabel = `[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*`
+)
+
+var emailPattern = regexp.MustCompile(`^` + emailAtom + `(\.` + emailAtom + `)*@(` + domainLabel + `\.)+` + domainLabel + `$`)
+
+// NormalizeText replaces invalid UTF-8, removes NUL, converts to NFC and trims white space.
+// PostgreSQL accepts every result.
+func NormalizeText(text string) string {
+	text = strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "")
+	return strings.TrimFunc(norm.NFC.String(text), func(character rune) bool {
+		// JavaScript's trim also removes the byte order mark, and both sides must count alike.
+		return unicode.IsSpace(character) || character == '\uFEFF'
+	})
+}
+
+// NormalizeCode prepares a typed or pasted number or code for parsing: it is NormalizeText that
+// also removes invisible formatting marks and converts Devanagari digits to ASCII.
+func NormalizeCode(text string) string {
+	return NormalizeText(strings.Map(func(character rune) rune {
+		switch {
+		case character >= '०' && character <= '९':
+			return '0' + character - '०'
+		case unicode.Is(unicode.Cf, character):
+			return -1
+		default:
+			return character
+		}
+	}, text))
+}
+
+// IsEmail reports whether text is one email address with a dotted domain.
+func IsEmail(text string) bool {
+	return len(text) <= MaxEmailLength && emailPattern.MatchString(text)
+}

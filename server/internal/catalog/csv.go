@@ -1,0 +1,117 @@
+package catalog
+
+import (
+	"bufio"
+	"bytes"
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"io"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+)
+
+const headerSearchBytes = 256 << 10
+
+var delimiters = []rune{',', ';', '\t', '|'}
+
+type csvReader struct {
+	parser *csv.Reader
+	header header
+
+	firstLineNumber int
+	firstCellCount  int
+}
+
+// openCSV selects the delimiter with which the start of source contains the header.
+func openCSV(source io.Reader) (recordReader, error) {
+	// Invalid bytes pass through, so that readRecord can name their line.
+	text := bufio.NewReaderSize(transform.NewReader(source, unicode.BOMOverride(transform.Nop)), headerSearchBytes)
+	prefix, err := text.Peek(headerSearchBytes)
+	if err != nil && !errors.Is(err, io.EOF) {
+		return nil, err
+	}
+
+	var finder headerFinder
+	for _, delimiter := range delimiters {
+		columns, err := finder.findHeader(newCSVReader(bytes.NewReader(prefix), delimiter).readCells)
+		if err != nil {
+			return nil, err
+		}
+		if columns != nil {
+			reader := newCSVReader(text, delimiter)
+			reader.header, err = finder.findHeader(reader.readCells)
+			return reader, err
+		}
+	}
+	return nil, finder.buildNotFoundError("add one, or save the file as CSV UTF-8")
+}
+
+// newCSVReader leaves LazyQuotes off, because with it an unclosed quote silently consumes later rows.
+func newCSVReader(text io.Reader, delimiter rune) *csvReader {
+	parser := csv.NewReader(text)
+	parser.Comma = delimiter
+	parser.FieldsPerRecord = -1
+	parser.ReuseRecord = true
+	// With tabs, this option would also skip empty values.
+	parser.TrimLeadingSpace = delimiter != '\t'
+	return &csvReader{parser: parser}
+}
+
+func (r *csvReader) readCells() ([]string, int, error) {
+	cells, err := r.parser.Read()
+	if parseError, isParseError := errors.AsType[*csv.ParseError](err); isParseError {
+		return nil, 0, newLineError(parseError.StartLine,
+			"%v: put the whole value in quotes and double each quote inside it", parseError.Err)
+	}
+	if err != nil {
+		return nil, 0, fmt.Errorf("read CSV: %w", err)
+	}
+	lineNumber, _ := r.parser.FieldPos(0)
+	return cells, lineNumber, nil
+}
+
+func (r *csvReader) readRecord() (record, error) {
+	cells, lineNumber, err := readNonEmptyCells(r.readCells)
+	if err != nil {
+		return record{}, err
+	}
+	for _, cell := range cells {
+		if strings.ContainsRune(cell, utf8.RuneError) {
+			return record{}, newLineError(lineNumber, "%.60q is not valid Unicode: save the file as CSV UTF-8", cell)
+		}
+	}
+	if err := r.checkCellCount(cells, lineNumber); err != nil {
+		return record{}, err
+	}
+	result := r.header.buildRecord(cells, lineNumber)
+	// Spreadsheets use another delimiter in the locales that write a decimal comma.
+	result.allowsDecimalComma = r.parser.Comma != ','
+	return result, nil
+}
+
+// checkCellCount detects an unquoted delimiter, with which the price 1,499 would be read as 1.
+// Trailing delimiters pass if every row has them.
+func (r *csvReader) checkCellCount(cells []string, lineNumber int) error {
+	cellCount := max(len(cells), len(r.header))
+	if cellCount > len(r.header) && slices.ContainsFunc(cells[len(r.header):], hasText) {
+		return newLineError(lineNumber, "the row has %d values but the header has %d: quote each value that contains %q",
+			cellCount, len(r.header), r.parser.Comma)
+	}
+	if r.firstLineNumber == 0 {
+		r.firstLineNumber, r.firstCellCount = lineNumber, cellCount
+	}
+	if cellCount != r.firstCellCount {
+		return newLineError(lineNumber, "the row has %d values but line %d has %d: quote each value that contains %q",
+			len(cells), r.firstLineNumber, r.firstCellCount, r.parser.Comma)
+	}
+	return nil
+}
+
+func (*csvReader) Close() error {
+	return nil
+}

@@ -9,8 +9,8 @@ sql:
         out: internal/database/sqlc
         sql_package: pgx/v5
         emit_pointers_for_null_types: true
-        omit_unused_structs: true
         initialisms: [id, ip, sku, ean, mrp, gtin]
+        rename: { case_ids: CaseIDs, attachment_ids: AttachmentIDs }
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid

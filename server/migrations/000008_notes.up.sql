@@ -31,9 +31,9 @@ CREATE TABLE attachments (
     size_bytes      integer NOT NULL CHECK (size_bytes BETWEEN 1 AND 10485760),
     upload_state    text NOT NULL DEFAULT 'pending'
         CHECK (upload_state IN ('pending', 'uploaded', 'failed')),
-    -- Both paths are relative to the attachment directory.
+    -- Relative to the attachment directory.
     storage_path    text,
-    thumbnail_path  text,
+    has_thumbnail   boolean NOT NULL DEFAULT false,
     created_at      timestamptz NOT NULL DEFAULT now(),
     CONSTRAINT attachments_storage_path_check
         CHECK ((upload_state = 'uploaded') = (storage_path IS NOT NULL))

@@ -16,6 +16,14 @@ func IsNoRows(err error) bool {
 	return errors.Is(err, pgx.ErrNoRows)
 }
 
+// ReplaceNoRows returns replacement if a query found no row, and err otherwise.
+func ReplaceNoRows(err, replacement error) error {
+	if IsNoRows(err) {
+		return replacement
+	}
+	return err
+}
+
 // IsConstraintViolation reports whether a statement violated the named constraint or unique index.
 func IsConstraintViolation(err error, constraintName string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)

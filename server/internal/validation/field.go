@@ -35,6 +35,14 @@ func (f Field[T]) WithDefault(defaultValue T) Field[T] {
 	return NewField(&defaultValue)
 }
 
+// OrStored returns f if it is present, even as null, and a Field that holds storedValue otherwise.
+func (f Field[T]) OrStored(storedValue T) Field[T] {
+	if f.IsPresent {
+		return f
+	}
+	return NewField(&storedValue)
+}
+
 // UnmarshalJSON implements json.Unmarshaler.
 func (f *Field[T]) UnmarshalJSON(data []byte) error {
 	var value T

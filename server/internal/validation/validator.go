@@ -55,6 +55,16 @@ func Read[T any](v *Validator, name string, field Field[T]) T {
 	return field.Value
 }
 
+// ReadList returns the items of an optional array, or none if it has more than maxItems.
+func ReadList[T any](v *Validator, name string, field Field[[]T], maxItems int) []T {
+	items := Read(v, name, field)
+	if len(items) > maxItems {
+		v.AddError(name, apperror.FieldTooMany, "must have at most %d items, got %d", maxItems, len(items))
+		return nil
+	}
+	return items
+}
+
 // ReadSecret returns a required password or token, which is never normalized.
 func (v *Validator) ReadSecret(name string, field Field[string]) string {
 	secret := Read(v, name, field)

@@ -1,8 +1,10 @@
 package auth
 
 import (
+	"crypto/rand"
 	"fmt"
 	"strings"
+	"sync"
 	"unicode/utf8"
 
 	"golang.org/x/crypto/bcrypt"
@@ -19,6 +21,8 @@ const (
 	minPasswordLength = 8
 	maxPasswordBytes  = 72 // bcrypt ignores the rest.
 )
+
+var getDummyHash = sync.OnceValues(func() (string, error) { return HashPassword(rand.Text()) })
 
 // NormalizeEmail returns the form in which a login email is stored and compared.
 func NormalizeEmail(email string) string {
@@ -46,4 +50,8 @@ func validateNewPassword(validator *validation.Validator, name, password string)
 	if len(password) > maxPasswordBytes {
 		validator.AddError(name, apperror.FieldTooLong, "must have at most %d bytes, got %d", maxPasswordBytes, len(password))
 	}
+}
+
+func isCorrectPassword(hash, password string) bool {
+	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil && len(password) <= maxPasswordBytes
 }

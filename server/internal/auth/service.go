@@ -1,0 +1,87 @@
+// Package auth signs staff in, rotates their tokens and checks the access of every request.
+package auth
+
+import (
+	"context"
+	"fmt"
+	"runtime"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+
+	"tillside/internal/apperror"
+	"tillside/internal/database"
+	"tillside/internal/database/sqlc"
+)
+
+const minSecretBytes = 32
+
+var (
+	errInvalidCredentials = apperror.New(apperror.InvalidCredentials, "email or password is incorrect")
+	errInvalidToken       = apperror.New(apperror.InvalidToken, "token is missing, invalid, expired or revoked")
+	errNoStore            = apperror.New(apperror.NoStore, "account has no active staff profile")
+)
+
+// Actor is the signed-in staff member, as the database describes them during one request.
+type Actor struct {
+	ID          uuid.UUID
+	SessionID   uuid.UUID
+	StoreID     uuid.UUID
+	Role        string
+	DisplayName string
+	TimeZone    string
+	// Today is the current date in the store's time zone, as midnight UTC.
+	Today time.Time
+}
+
+// IsManager reports whether the actor manages their store.
+func (a Actor) IsManager() bool {
+	return a.Role == "manager"
+}
+
+// Service manages sessions and passwords.
+type Service struct {
+	db        *database.DB
+	jwtSecret []byte
+	now       func() time.Time
+	// bcryptSlots leaves processors free for other requests when many people sign in at once.
+	bcryptSlots *semaphore.Weighted
+	// dummyHash is compared for an unknown email, which then takes as long as a wrong password.
+	dummyHash string
+}
+
+// NewService returns a Service that signs access tokens with jwtSecret.
+func NewService(db *database.DB, jwtSecret []byte, now func() time.Time) (*Service, error) {
+	if len(jwtSecret) < minSecretBytes {
+		return nil, fmt.Errorf("JWT secret must have at least %d bytes, got %d", minSecretBytes, len(jwtSecret))
+	}
+	dummyHash, err := getDummyHash()
+	if err != nil {
+		return nil, err
+	}
+	// An attempt counts as failed while it holds a slot, so the slots stay below the login limit.
+	slotCount := min(max(1, runtime.GOMAXPROCS(0)/2), maxFailuresPerClient/2)
+	return &Service{
+		db:          db,
+		jwtSecret:   jwtSecret,
+		now:         now,
+		bcryptSlots: semaphore.NewWeighted(int64(slotCount)),
+		dummyHash:   dummyHash,
+	}, nil
+}
+
+// Authenticate verifies an access token and returns its actor.
+func (s *Service) Authenticate(ctx context.Context, accessToken string) (Actor, error) {
+	sessionID, err := s.parseAccessToken(accessToken)
+	if err != nil {
+		return Actor{}, errInvalidToken
+	}
+	return s.GetActor(ctx, sessionID)
+}
+
+// GetActor returns the actor of a session that is still valid and whose profile is active.
+func (s *Service) GetActor(ctx context.Context, sessionID uuid.UUID) (Actor, error) {
+	row, err := s.db.GetActor(ctx, sqlc.GetActorParams{SessionID: sessionID, Now: s.now()})
+	return Actor(row), database.ReplaceNoRows(err, errInvalidToken)
+}

@@ -250,7 +250,7 @@ paths:
         - name: follow_up_due
           in: query
           description: When true, only cases whose follow-up date is today or earlier.
-          schema: { type: boolean }
+          schema: { type: boolean, x-go-type: string }
         - name: q
           in: query
           description: Part of the title, customer name, mobile number or case number.
@@ -258,7 +258,7 @@ paths:
         - name: page
           in: query
           description: Page number. `cursor` is stable while cases are created and closed.
-          schema: { type: integer, minimum: 1 }
+          schema: { type: integer, minimum: 1, x-go-type: string }
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -612,6 +612,7 @@ components:
       enum: [required, invalid, too_short, too_long, out_of_range, too_many, not_found, incorrect]
 
     LoginRequest:
+      x-go-type: auth.LoginRequest
       type: object
       required: [email, password]
       properties:
@@ -622,6 +623,7 @@ components:
           default: true
           description: When false, the session expires after 24 idle hours.
     RefreshRequest:
+      x-go-type: auth.RefreshRequest
       type: object
       required: [refresh_token]
       properties:
@@ -634,6 +636,7 @@ components:
         refresh_token: { type: string }
         expires_in: { type: integer, description: Lifetime of the access token in seconds. }
     PasswordChange:
+      x-go-type: auth.PasswordChange
       type: object
       required: [current_password, new_password]
       properties:
@@ -720,6 +723,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Customer' } }
         next_cursor: { type: string, nullable: true }
     NewCustomer:
+      x-go-type: customer.Input
       type: object
       required: [name, mobile]
       properties:
@@ -729,6 +733,7 @@ components:
         city: { type: string, nullable: true, maxLength: 80 }
         loyalty_id: { type: string, nullable: true, maxLength: 40 }
     CustomerPatch:
+      x-go-type: customer.Patch
       type: object
       description: An absent field is unchanged. Null or empty text clears an optional field.
       required: [updated_at]
@@ -880,6 +885,7 @@ components:
         resolved: { type: integer }
         follow_up_due: { type: integer, description: Due today or overdue. }
     NewCase:
+      x-go-type: cases.NewCase
       type: object
       required: [customer_id, type, title]
       properties:
@@ -894,6 +900,7 @@ components:
         priority: { $ref: '#/components/schemas/CasePriority' }
         description: { type: string, maxLength: 2000 }
     CasePatch:
+      x-go-type: cases.Patch
       type: object
       description: A field that is absent or has its current value is unchanged.
       required: [updated_at]
@@ -910,6 +917,7 @@ components:
         assignee_id: { type: string }
         follow_up_date: { type: string, nullable: true, description: YYYY-MM-DD. Null clears it. }
     StatusChange:
+      x-go-type: cases.StatusChange
       type: object
       required: [status]
       properties:
@@ -917,6 +925,7 @@ components:
         note: { type: string, maxLength: 2000, description: Stored as a comment. }
         updated_at: { type: string }
     Reassignment:
+      x-go-type: cases.Reassignment
       type: object
       required: [from_assignee_id, assignee_id]
       properties:
@@ -959,6 +968,7 @@ components:
         quantity: { type: integer, minimum: 1, maximum: 99 }
         unit_price: { type: string, nullable: true, pattern: '^[0-9]+\.[0-9]{2}$' }
     NewCaseProduct:
+      x-go-type: cases.NewProduct
       type: object
       required: [code]
       properties:
@@ -966,6 +976,7 @@ components:
         quantity: { type: integer, minimum: 1, maximum: 99, default: 1 }
         allow_unknown_product: { type: boolean, default: false }
     CaseProductPatch:
+      x-go-type: cases.ProductPatch
       type: object
       required: [quantity]
       properties:
@@ -1009,6 +1020,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Note' } }
         next_cursor: { type: string, nullable: true }
     NewNote:
+      x-go-type: note.NewNote
       type: object
       description: Needs `body`, `attachments` or `call_outcome`. The last makes it a `call`.
       properties:
@@ -1038,6 +1050,7 @@ components:
       type: string
       enum: [pending, uploaded, failed]
     NewAttachment:
+      x-go-type: attachment.Declaration
       type: object
       required: [file_name, mime, size_bytes]
       properties:

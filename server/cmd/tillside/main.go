@@ -33,6 +33,7 @@ func newRootCommand(environment config.Environment) *cobra.Command {
 	})
 	root.AddCommand(
 		newMigrateCommand(environment),
+		newServeCommand(environment),
 		newWorkerCommand(environment),
 		newCommandGroup("store", "Create stores", newStoreCreateCommand(environment)),
 		newCommandGroup("staff", "Create and change staff accounts",

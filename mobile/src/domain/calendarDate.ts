@@ -1,6 +1,12 @@
 /** A date with no time zone, as YYYY-MM-DD. String comparison gives chronological order. */
 export type CalendarDate = string;
 
+/** The store's time zone and the current date in it. */
+export interface StoreCalendar {
+  timeZone: string;
+  today: CalendarDate;
+}
+
 interface ZonedTime {
   date: CalendarDate;
   /** HH:mm on the 24-hour clock. */

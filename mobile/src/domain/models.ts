@@ -54,3 +54,8 @@ export const openCaseStatuses = [
   'on_hold',
   'resolved',
 ] as const satisfies CaseStatus[];
+export const callOutcomes = [
+  'reached',
+  'no_answer',
+  'call_back_later',
+] as const satisfies CallOutcome[];

@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+/** Durable files, addressed by relative path because an iOS update moves the app's container. */
+export interface FileStorage {
+  /** Moves a picked or captured file out of the cache, which the system may purge. */
+  storeFile(sourceUri: string, relativePath: string): Promise<void>;
+  hasFile(relativePath: string): boolean;
+  resolveUri(relativePath: string): string;
+  /** Does nothing when the file is absent. */
+  deleteFile(relativePath: string): void;
+  /** Removes cached images, downloads, and the copies that the camera and picker leave. */
+  clearCaches(): Promise<void>;
+}
+
+/** Holds files that are handed to another app under their original name. */
+export const exportDirectoryName = 'exports';
+
+const cacheDirectoryNames = [exportDirectoryName, 'Camera', 'DocumentPicker', 'ImageManipulator'];
+
+export const nativeFileStorage: FileStorage = {
+  async storeFile(sourceUri, relativePath) {
+    const destination = new File(Paths.document, relativePath);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(destination);
+  },
+
+  hasFile: (relativePath) => new File(Paths.document, relativePath).exists,
+
+  resolveUri: (relativePath) => new File(Paths.document, relativePath).uri,
+
+  deleteFile(relativePath) {
+    const file = new File(Paths.document, relativePath);
+    if (file.exists) file.delete();
+  },
+
+  async clearCaches() {
+    for (const name of cacheDirectoryNames) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+};

@@ -1,0 +1,64 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { openFilterStore } from './filterStore';
+import { openCaseDraftStore, openCustomerDraftStore } from './formDrafts';
+import { openNoteDraftStore, openResolutionDraftStore, removeQueuedDrafts } from './noteDrafts';
+import { openStartedCallStore } from './startedCall';
+import type { CrmApi } from '../services/api/CrmApi';
+import { cacheCreatedNote, replaceCachedAttachment } from '../services/cache/cacheUpdates';
+import type { DeviceServices } from '../services/device/deviceServices';
+import { openUploadQueue } from '../services/uploads/uploadQueue';
+
+interface UserDataOptions {
+  api: CrmApi;
+  device: DeviceServices;
+  queryClient: QueryClient;
+  userId: string;
+  signal: AbortSignal;
+}
+
+/** What one user has entered on this phone. It outlives sign-out, and no other user reads it. */
+export type UserData = Awaited<ReturnType<typeof openUserData>>;
+
+export async function openUserData({ api, device, queryClient, userId, signal }: UserDataOptions) {
+  const storage = device.keyValueStorage;
+  const [
+    filters,
+    caseDrafts,
+    customerDrafts,
+    noteDrafts,
+    resolutionDrafts,
+    startedCalls,
+    uploadQueue,
+  ] = await Promise.all([
+    openFilterStore(storage, userId),
+    openCaseDraftStore(storage, userId),
+    openCustomerDraftStore(storage, userId),
+    openNoteDraftStore(storage, userId),
+    openResolutionDraftStore(storage, userId),
+    openStartedCallStore(storage, userId),
+    openUploadQueue({
+      api,
+      device,
+      userId,
+      signal,
+      listeners: {
+        onNoteCreated: (note) => cacheCreatedNote(queryClient, note),
+        onAttachmentUploaded: (caseId, attachment) =>
+          replaceCachedAttachment(queryClient, caseId, attachment.id, attachment),
+        onAttachmentDiscarded: (caseId, attachmentId) =>
+          replaceCachedAttachment(queryClient, caseId, attachmentId),
+      },
+    }),
+  ]);
+  await removeQueuedDrafts(noteDrafts, uploadQueue);
+  return {
+    filters,
+    caseDrafts,
+    customerDrafts,
+    noteDrafts,
+    resolutionDrafts,
+    startedCalls,
+    uploadQueue,
+  };
+}

@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { addDays, convertToZonedTime, splitDate, type CalendarDate } from '../domain/calendarDate';
+import {
+  addDays,
+  convertToZonedTime,
+  splitDate,
+  type CalendarDate,
+  type StoreCalendar,
+} from '../domain/calendarDate';
 
 function getMonthName(t: TFunction, monthIndex: number): string {
   return t('dates.months', { returnObjects: true })[monthIndex] ?? '';
@@ -31,12 +37,6 @@ export function formatRelativeDate(t: TFunction, date: CalendarDate, today: Cale
   if (date === addDays(today, -1)) return t('dates.yesterday');
   if (date === addDays(today, 1)) return t('dates.tomorrow');
   return formatShortDate(t, date, today);
-}
-
-/** The store's time zone and the current date in it. */
-export interface StoreCalendar {
-  timeZone: string;
-  today: CalendarDate;
 }
 
 /** Formats as "Today, 11:32", "Yesterday", "5 Jan" or "21 Oct 2026". */

@@ -13,9 +13,10 @@ declare module 'i18next' {
   }
 }
 
-export const languages = ['en', 'hi'] as const;
-
-export type Language = (typeof languages)[number];
+/** Returns the first supported language of the phone's preference list, or English. */
+export function selectLanguage(languageCodes: (string | null)[]): 'en' | 'hi' {
+  return languageCodes.find((code) => code === 'en' || code === 'hi') ?? 'en';
+}
 
 export const i18n = createInstance({
   lng: 'en',

@@ -9,4 +9,6 @@ export const cases = {
   },
   priority: { low: 'Low', medium: 'Medium', high: 'High' },
   followUp: { due_today: 'Due today', overdue: 'Overdue' },
+  assignedToYou_one: 'A case was assigned to you',
+  assignedToYou_other: '{{count}} cases were assigned to you',
 } as const;

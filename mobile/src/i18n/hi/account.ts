@@ -1,4 +1,67 @@
 import type { account as source } from '../en/account';
 import type { Translation } from '../Translation';
 
-export const account: Translation<typeof source> = {};
+export const account: Translation<typeof source> = {
+  showPassword: 'पासवर्ड दिखाएँ',
+  hidePassword: 'पासवर्ड छिपाएँ',
+  signIn: {
+    headline: 'हर ग्राहक का\nपूरा ख़याल।',
+    tagline: 'आपके स्टोर की शिकायतें, अनुरोध और पूछताछ।',
+    title: 'साइन इन करें',
+    email: 'ईमेल',
+    emailPlaceholder: 'आपका ऑफ़िस ईमेल',
+    emailRequired: 'अपना ईमेल डालें',
+    password: 'पासवर्ड',
+    passwordPlaceholder: 'आपका पासवर्ड',
+    passwordRequired: 'अपना पासवर्ड डालें',
+    keepSignedIn: 'मुझे साइन इन रखें',
+    keepSignedInHint: 'साझा फ़ोन पर इसे बंद रखें',
+    forgotPassword: 'पासवर्ड भूल गए? अपने एडमिन से पूछें।',
+  },
+  settings: {
+    subtitle: 'आपका खाता और यह फ़ोन',
+    accountSection: 'खाता',
+    phoneSection: 'यह फ़ोन',
+    staySignedIn: 'साइन इन बने रहें',
+    on: 'चालू',
+    off: 'बंद',
+    appearance: 'थीम',
+    appearanceOptions: { system: 'फ़ोन के अनुसार', light: 'लाइट', dark: 'डार्क' },
+    language: 'भाषा',
+    languageOptions: { system: 'फ़ोन के अनुसार', en: 'English', hi: 'हिन्दी' },
+    appVersion: 'ऐप वर्शन',
+  },
+  signOut: {
+    action: 'साइन आउट करें',
+    title: 'साइन आउट करें?',
+    message: 'इस फ़ोन में सेव किए गए केस और ग्राहक फ़ोन से हटा दिए जाएँगे।',
+    unsentTitle: 'आपके बिना भेजे नोट और ड्राफ़्ट बने रहेंगे',
+    unsentMessage: 'इन्हें कोई और नहीं देख सकता। इस फ़ोन पर फिर साइन इन करने पर काम वहीं से शुरू होगा।',
+  },
+  password: {
+    title: 'पासवर्ड बदलें',
+    current: 'मौजूदा पासवर्ड',
+    currentRequired: 'अपना मौजूदा पासवर्ड डालें',
+    currentIncorrect: 'यह आपका मौजूदा पासवर्ड नहीं है',
+    new: 'नया पासवर्ड',
+    newHint: 'कम से कम 8 अक्षर',
+    tooShort: 'कम से कम 8 अक्षर डालें',
+    tooLong: 'यह पासवर्ड बहुत लंबा है। छोटा पासवर्ड चुनें।',
+    notAccepted: 'यह पासवर्ड नहीं चल सकता। दूसरा चुनें।',
+    confirmation: 'नया पासवर्ड दोबारा डालें',
+    mismatch: 'दोनों पासवर्ड एक जैसे नहीं हैं',
+    otherPhones: 'आप अपने दूसरे फ़ोनों से साइन आउट हो जाएँगे।',
+    save: 'पासवर्ड सेव करें',
+    changed: 'पासवर्ड बदल गया',
+  },
+  crash: {
+    title: 'कुछ गड़बड़ हो गई',
+    message: 'आपके ड्राफ़्ट और बिना भेजे नोट अब भी इस फ़ोन में हैं।',
+    restart: 'Tillside फिर शुरू करें',
+  },
+  unreadable: {
+    title: 'आपका खाता नहीं खुल सका',
+    message: 'फ़ोन का स्टोरेज नहीं पढ़ा जा सका। आपके ड्राफ़्ट और बिना भेजे नोट बने रहेंगे।',
+    signInAgain: 'फिर से साइन इन करें',
+  },
+};

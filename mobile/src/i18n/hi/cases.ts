@@ -12,4 +12,6 @@ export const cases: Translation<typeof source> = {
   },
   priority: { low: 'कम', medium: 'मध्यम', high: 'ज़रूरी' },
   followUp: { due_today: 'आज करना है', overdue: 'तारीख़ निकल गई' },
+  assignedToYou_one: 'आपको एक केस सौंपा गया है',
+  assignedToYou_other: 'आपको {{count}} केस सौंपे गए हैं',
 };

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import { useIsInForeground } from './useIsInForeground';
+import { useIsOnline } from './useIsOnline';
+import { useSession } from './useSession';
+
+/** Sends queued notes at sign-in, on reconnection and on return to the foreground. */
+export function useUploadQueueSync(): void {
+  const { uploadQueue } = useSession();
+  const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
+  useEffect(() => uploadQueue.setOnline(isOnline), [uploadQueue, isOnline, isInForeground]);
+}

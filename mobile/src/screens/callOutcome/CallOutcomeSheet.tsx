@@ -1,0 +1,3 @@
+export function CallOutcomeSheet() {
+  return null;
+}

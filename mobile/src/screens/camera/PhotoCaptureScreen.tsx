@@ -1,0 +1,3 @@
+export function PhotoCaptureScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CaseDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamMemberScreen() {
+  return null;
+}

@@ -1,0 +1,45 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+// Hermes lacks these, so code that depends on them must fail here too.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(globalThis, 'crypto');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// The `jestSetup` of FlashList 2.0.2 replaces the list with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 120 }),
+  };
+});
+
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+beforeEach(() => {
+  // 11:40 on 8 January 2027 in Asia/Kolkata.
+  jest.useFakeTimers({ now: new Date('2027-01-08T06:10:00Z') });
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  consoleSpies.forEach((spy) => spy.mockClear());
+});
+
+afterEach(() => {
+  consoleSpies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
+});

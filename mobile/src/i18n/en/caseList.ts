@@ -1,1 +1,4 @@
-export const caseList = {} as const;
+export const caseList = {
+  newCase: 'New case',
+  newCaseShort: 'Case',
+} as const;

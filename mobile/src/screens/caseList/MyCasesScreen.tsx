@@ -1,3 +1,5 @@
+import { CaseListScreen } from './CaseListScreen';
+
 export function MyCasesScreen() {
-  return null;
+  return <CaseListScreen scope="mine" />;
 }

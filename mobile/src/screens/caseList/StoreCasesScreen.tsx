@@ -1,3 +1,5 @@
+import { CaseListScreen } from './CaseListScreen';
+
 export function StoreCasesScreen() {
-  return null;
+  return <CaseListScreen scope="store" />;
 }

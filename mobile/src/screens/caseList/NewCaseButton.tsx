@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { boxShadows, createStyleHook, radii, space } from '../../theme';
+
+export function NewCaseButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const styles = useStyles();
+  return (
+    <View style={[styles.backing, isOnline && styles.shadow]}>
+      <Touchable
+        aria-label={t('caseList.newCase')}
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('CaseForm', {})}
+        style={styles.button}
+      >
+        <Icon name="add" size={22} color="onPrimary" />
+        <Text variant="label" color="onPrimary">
+          {t('caseList.newCaseShort')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  // Opaque, so that rows do not show through the pressed or disabled button.
+  backing: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+  shadow: { boxShadow: boxShadows.floating },
+  button: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: space.lg,
+    paddingRight: 20,
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
+  },
+}));

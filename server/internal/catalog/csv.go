@@ -12,6 +12,7 @@ import (
 	"unicode/utf8"
 
 	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/runes"
 	"golang.org/x/text/transform"
 )
 
@@ -35,6 +36,10 @@ func openCSV(source io.Reader) (recordReader, error) {
 	if err != nil && !errors.Is(err, io.EOF) {
 		return nil, err
 	}
+	// Excel's "CSV (Macintosh)" ends lines with CR alone, which encoding/csv does not recognize.
+	if bytes.ContainsRune(prefix, '\r') && !bytes.ContainsRune(prefix, '\n') {
+		return openCSV(transform.NewReader(text, runes.Map(replaceCarriageReturn)))
+	}
 
 	var finder headerFinder
 	for _, delimiter := range delimiters {
@@ -49,6 +54,13 @@ func openCSV(source io.Reader) (recordReader, error) {
 		}
 	}
 	return nil, finder.buildNotFoundError("add one, or save the file as CSV UTF-8")
+}
+
+func replaceCarriageReturn(character rune) rune {
+	if character == '\r' {
+		return '\n'
+	}
+	return character
 }
 
 // newCSVReader leaves LazyQuotes off, because with it an unclosed quote silently consumes later rows.

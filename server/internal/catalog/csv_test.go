@@ -55,6 +55,7 @@ func TestCSVVariantReadsLikeTheCleanFile(t *testing.T) {
 		"UTF-16 little endian":  encodeUTF16(t, cleanCSV, unicode.LittleEndian),
 		"UTF-16 big endian":     encodeUTF16(t, cleanCSV, unicode.BigEndian),
 		"CRLF":                  strings.ReplaceAll(cleanCSV, "\n", "\r\n"),
+		"CR":                    strings.ReplaceAll(cleanCSV, "\n", "\r"),
 		"semicolons":            strings.ReplaceAll(cleanCSV, ",", ";"),
 		"decimal commas":        strings.NewReplacer(",", ";", ".", ",").Replace(cleanCSV),
 		"tabs":                  strings.ReplaceAll(cleanCSV, ",", "\t"),

@@ -55,13 +55,14 @@ const (
 			count(products.id) FILTER (WHERE NOT ` + isChangedCondition + `)
 		FROM staged LEFT JOIN products USING (sku)`
 
-	// The update comes first, because it can release a barcode that a new product takes.
+	// The update comes first, because it can release a barcode that a new product takes. Inserting in
+	// index order touches fewer pages.
 	applyStatements = `
 		UPDATE products SET ean = staged.ean, name = staged.name, mrp = staged.mrp
 		FROM staged WHERE products.sku = staged.sku AND ` + isChangedCondition + `;
 		INSERT INTO products (sku, ean, name, mrp)
-		SELECT sku, ean, name, mrp FROM staged WHERE NOT EXISTS (SELECT FROM products WHERE sku = staged.sku);
-		ANALYZE products`
+		SELECT sku, ean, name, mrp FROM staged WHERE NOT EXISTS (SELECT FROM products WHERE sku = staged.sku)
+		ORDER BY sku`
 )
 
 func stageRows(ctx context.Context, tx pgx.Tx, rows *rowReader) error {
@@ -84,7 +85,7 @@ func stageRows(ctx context.Context, tx pgx.Tx, rows *rowReader) error {
 	if err := rows.getError(); err != nil {
 		return err
 	}
-	if _, err := tx.Exec(ctx, "ANALYZE staged"); err != nil {
+	if _, err := tx.Exec(ctx, "ANALYZE staged (line_number, sku, gtin)"); err != nil {
 		return fmt.Errorf("analyze staging table: %w", err)
 	}
 	return nil

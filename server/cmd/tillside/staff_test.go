@@ -2,6 +2,7 @@ package main
 
 import (
 	"crypto/rand"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -129,4 +130,30 @@ func TestSetPasswordRejectsAnInvalidPassword(t *testing.T) {
 
 		require.ErrorContains(t, err, expectedError)
 	}
+}
+
+func TestSetPasswordRevokesSessions(t *testing.T) {
+	t.Parallel()
+	password := rand.Text()
+	tillside := createInstallationWithStaff(t, password)
+	server := tillside.startServer(t)
+	require.Equal(t, http.StatusOK, server.signIn(t, staffEmail, password))
+
+	tillside.mustRunCommand(t, setPasswordCommandLine, rand.Text())
+
+	assert.Equal(t, http.StatusUnauthorized, server.getStatus(t, "/me"))
+}
+
+func TestSetPasswordResetsTheLoginRateLimit(t *testing.T) {
+	t.Parallel()
+	tillside, newPassword := createInstallationWithStaff(t, rand.Text()), rand.Text()
+	server := tillside.startServer(t)
+	for range 10 {
+		server.signIn(t, staffEmail, newPassword)
+	}
+	require.Equal(t, http.StatusTooManyRequests, server.signIn(t, staffEmail, newPassword))
+
+	tillside.mustRunCommand(t, setPasswordCommandLine, newPassword)
+
+	assert.Equal(t, http.StatusOK, server.signIn(t, staffEmail, newPassword))
 }

@@ -124,7 +124,7 @@ func resolveStaffPatch(
 	return parameters, err
 }
 
-// SetPassword replaces the password of the account with the given email and revokes its sessions.
+// SetPassword replaces an account's password, resets its login rate limit and revokes its sessions.
 func SetPassword(ctx context.Context, db *database.DB, email string, readPassword PasswordReader) error {
 	accountID, err := findAccountID(ctx, db, email)
 	if err != nil {
@@ -138,6 +138,9 @@ func SetPassword(ctx context.Context, db *database.DB, email string, readPasswor
 		parameters := sqlc.ResetAccountPasswordParams{ID: accountID, PasswordHash: passwordHash}
 		if err := queries.ResetAccountPassword(ctx, parameters); err != nil {
 			return fmt.Errorf("update password: %w", err)
+		}
+		if err := queries.DeleteLoginAttemptsByEmail(ctx, auth.NormalizeEmail(email)); err != nil {
+			return fmt.Errorf("delete login attempts: %w", err)
 		}
 		return queries.DeleteAccountSessions(ctx, accountID)
 	})

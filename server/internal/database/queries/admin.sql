@@ -36,3 +36,6 @@ UPDATE accounts SET password_hash = @password_hash WHERE id = @id;
 
 -- name: DeleteAccountSessions :exec
 DELETE FROM sessions WHERE account_id = @account_id;
+
+-- name: DeleteLoginAttemptsByEmail :exec
+DELETE FROM login_attempts WHERE email_hash = sha256(convert_to(@email::text, 'UTF8'));

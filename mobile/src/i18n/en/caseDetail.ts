@@ -1,1 +1,47 @@
-export const caseDetail = {} as const;
+export const caseDetail = {
+  title: 'Case',
+  edit: 'Edit',
+  notFound: 'Case not found',
+  offline: 'Editing is paused. Notes will send when you reconnect.',
+  detailsOffline: 'The rest of this case will load when you reconnect.',
+  detailsFailed: 'Couldn’t load the rest of this case',
+  reload: 'Reload',
+  fields: { category: 'Category', assignee: 'Assignee', created: 'Created' },
+  closed: { title: 'This case is closed', message: 'Closed: {{date}}. It can’t be changed.' },
+  notPermitted: {
+    title: 'Only {{names}} or a manager can edit this case',
+    message: 'You can still call the customer and add notes.',
+  },
+  statusActions: {
+    start: 'Start work',
+    resume: 'Resume work',
+    reopen: 'Reopen',
+    hold: 'Hold',
+    resolve: 'Resolve',
+    close: 'Close case',
+  },
+  statusFailed: 'Couldn’t change the status',
+  statusChanged: 'Status changed to {{status}}',
+  resolution: {
+    title: 'Resolve this case',
+    subtitle: 'It stays listed until it is closed.',
+    label: 'How was it resolved?',
+    placeholder: 'What did you do for the customer?',
+    required: 'Write how the case was resolved',
+    tooLong: 'Keep it to {{maxLength}} characters or fewer',
+  },
+  closing: {
+    title: 'Close this case?',
+    message: 'It will leave the open lists, and can’t be reopened or changed.',
+  },
+  followUp: {
+    label: 'Follow-up',
+    notSet: 'Not set',
+    title: 'Follow up on',
+    subtitle: 'The case shows as due from that day.',
+    inThreeDays: 'In 3 days',
+    pickDate: 'Pick a date',
+    remove: 'Remove follow-up',
+    failed: 'Couldn’t save the follow-up',
+  },
+} as const;

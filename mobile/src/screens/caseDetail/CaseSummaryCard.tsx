@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider } from '../../components/Card';
+import { IconLabel } from '../../components/IconLabel';
+import { Text } from '../../components/Text';
+import type { CaseSummary } from '../../domain/models';
+import { useCategoryTranslator } from '../../hooks/useReferenceData';
+import { useProfile } from '../../hooks/useSession';
+import { useStoreCalendar } from '../../hooks/useStoreCalendar';
+import { formatTimestamp } from '../../i18n/dateFormat';
+import { space } from '../../theme';
+import { caseTypeIcons } from '../common/caseAppearance';
+import { CaseStatusBadge } from '../common/CaseStatusBadge';
+
+interface CaseSummaryCardProps {
+  summary: CaseSummary;
+  description: string | undefined;
+  /** The card's last row. */
+  children?: ReactNode;
+}
+
+export function CaseSummaryCard({ summary, description, children }: CaseSummaryCardProps) {
+  const { t } = useTranslation();
+  const calendar = useStoreCalendar();
+  const translateCategory = useCategoryTranslator();
+  const isMine = summary.assignee_id === useProfile().id;
+  const isHighPriority = summary.priority === 'high';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.labels}>
+        <CaseStatusBadge status={summary.status} />
+        <IconLabel icon={caseTypeIcons[summary.type]} label={t(`cases.type.${summary.type}`)} />
+        <IconLabel
+          icon={isHighPriority ? 'flag' : 'outlined-flag'}
+          color={isHighPriority ? 'error' : 'textSecondary'}
+          label={t(`cases.priority.${summary.priority}`)}
+        />
+      </View>
+      <Text role="heading" variant="heading" selectable>
+        {summary.title}
+      </Text>
+      {Boolean(description) && (
+        <Text color="textSecondary" selectable>
+          {description}
+        </Text>
+      )}
+      <Divider />
+      <View style={styles.fields}>
+        <LabelledValue
+          label={t('caseDetail.fields.category')}
+          value={translateCategory(summary.category)}
+        />
+        <LabelledValue
+          label={t('caseDetail.fields.assignee')}
+          value={isMine ? t('common.you') : summary.assignee_name}
+        />
+        <LabelledValue
+          label={t('caseDetail.fields.created')}
+          value={formatTimestamp(t, summary.created_at, calendar)}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+function LabelledValue({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.field}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="labelMedium">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    rowGap: space.sm,
+  },
+  field: { maxWidth: '100%' },
+});

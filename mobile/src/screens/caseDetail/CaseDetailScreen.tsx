@@ -12,6 +12,9 @@ import { CallButton } from '../common/CallButton';
 import { CustomerCard } from '../common/CustomerCard';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { QueryFallback } from '../common/QueryFallback';
+import { useRefreshControl } from '../common/useRefreshControl';
+import { CaseTimeline } from '../notes/CaseTimeline';
+import { NoteComposer } from '../notes/NoteComposer';
 import { CaseSummaryCard } from './CaseSummaryCard';
 
 export function CaseDetailScreen({ route, navigation }: ScreenProps<'CaseDetail'>) {
@@ -20,6 +23,7 @@ export function CaseDetailScreen({ route, navigation }: ScreenProps<'CaseDetail'
   const isOnline = useIsOnline();
   const query = useCase(caseId);
   const cachedSummary = useCachedCaseSummary(caseId);
+  const refreshControl = useRefreshControl(query.refetch);
   const summary = query.data ?? cachedSummary;
 
   if (!summary) {
@@ -51,7 +55,15 @@ export function CaseDetailScreen({ route, navigation }: ScreenProps<'CaseDetail'
         />
       </StackHeader>
       <OfflineBanner message={t('caseDetail.offline')} />
-      {header}
+      <CaseTimeline
+        caseId={caseId}
+        caseDetail={query.data}
+        header={header}
+        refreshControl={refreshControl}
+      />
+      {summary.status !== 'closed' && (
+        <NoteComposer caseId={caseId} caseNumber={summary.case_number} />
+      )}
     </Screen>
   );
 }

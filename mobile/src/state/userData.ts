@@ -62,3 +62,15 @@ export async function openUserData({ api, device, queryClient, userId, signal }:
     uploadQueue,
   };
 }
+
+export function hasUnsentWork({
+  caseDrafts,
+  customerDrafts,
+  noteDrafts,
+  resolutionDrafts,
+  uploadQueue,
+}: UserData): boolean {
+  return [caseDrafts, customerDrafts, noteDrafts, resolutionDrafts, uploadQueue.notes].some(
+    (store) => Object.keys(store.getState()).length > 0,
+  );
+}

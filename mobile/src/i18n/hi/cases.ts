@@ -14,4 +14,11 @@ export const cases: Translation<typeof source> = {
   followUp: { due_today: 'आज करना है', overdue: 'तारीख़ निकल गई' },
   assignedToYou_one: 'आपको एक केस सौंपा गया है',
   assignedToYou_other: 'आपको {{count}} केस सौंपे गए हैं',
+  callOutcome: {
+    reached: 'बात हो गई',
+    no_answer: 'जवाब नहीं मिला',
+    call_back_later: 'बाद में कॉल करना है',
+  },
+  callOutcomeQuestion: 'कॉल का क्या नतीजा रहा?',
+  callRecorded: 'कॉल {{caseNumber}} में दर्ज हो गई',
 };

@@ -1,6 +1,7 @@
 import {
   Camera as ExpoCamera,
   CameraView,
+  type BarcodeScanningResult,
   type BarcodeSettings,
   type PermissionResponse,
 } from 'expo-camera';
@@ -8,11 +9,13 @@ import * as Linking from 'expo-linking';
 import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { cacheDirectoryNames, deleteCacheDirectory } from './cacheDirectories';
+
 /** With `requestable` the system can still show its prompt. With `denied` it cannot. */
 export type CameraPermission = 'granted' | 'requestable' | 'denied';
 
 export interface ViewfinderHandle {
-  /** Returns the URI of a full-size photo in the cache. Call it after `onReady`. */
+  /** Returns the URI of a full-size photo, which the next call deletes. Call it after `onReady`. */
   takePhoto(): Promise<string>;
 }
 
@@ -45,16 +48,23 @@ function Viewfinder({ ref, isTorchOn, onReady, onError, onBarcodeScanned }: View
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!cameraRef.current) throw new Error('takePhoto was called with no mounted CameraView');
+      deleteCacheDirectory(cacheDirectoryNames.camera);
       return (await cameraRef.current.takePictureAsync()).uri;
     },
   }));
+
+  // Both platforms can report a barcode that they detected but did not decode.
+  function handleBarcodeScanned({ data }: BarcodeScanningResult) {
+    if (data) onBarcodeScanned?.(data);
+  }
+
   return (
     <CameraView
       ref={cameraRef}
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={barcodeSettings}
-      onBarcodeScanned={onBarcodeScanned && (({ data }) => onBarcodeScanned(data))}
+      onBarcodeScanned={onBarcodeScanned && handleBarcodeScanned}
       onCameraReady={onReady}
       onMountError={onError}
       style={StyleSheet.absoluteFill}

@@ -1,12 +1,27 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { exportDirectoryName } from './fileStorage';
+import { cacheDirectoryNames } from './cacheDirectories';
 import { sanitizeFileName } from '../../domain/localFile';
+import { truncateFileName } from '../../domain/truncateFileName';
 
-/** Returns an unused cache location whose last segment is `fileName`. */
+/** The receiving app may read a shared file well after the share sheet has closed. */
+const exportLifetimeMs = 60 * 60 * 1000;
+
+/** The name of each entry starts with its creation time in epoch milliseconds. */
+function deleteExpiredExports(exportRoot: Directory): void {
+  for (const entry of exportRoot.exists ? exportRoot.list() : []) {
+    if (Date.now() - Number.parseInt(entry.name, 10) > exportLifetimeMs) entry.delete();
+  }
+}
+
+/** Returns an unused cache location, named `fileName`, for a file that another app will read. */
 export function allocateExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, exportDirectoryName, randomUUID());
+  const exportRoot = new Directory(Paths.cache, cacheDirectoryNames.exports);
+  deleteExpiredExports(exportRoot);
+  const directory = new Directory(exportRoot, `${Date.now()}-${randomUUID()}`);
   directory.create({ intermediates: true });
-  return new File(directory, sanitizeFileName(fileName));
+  // `new File(directory, name)` leaves [ ] ^ | unescaped, and Android's java.net.URI rejects them.
+  const encodedName = encodeURIComponent(truncateFileName(sanitizeFileName(fileName)));
+  return new File(`${directory.uri}/${encodedName}`);
 }

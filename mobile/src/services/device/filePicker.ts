@@ -1,10 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import { cacheDirectoryNames, deleteCacheDirectory } from './cacheDirectories';
 import type { LocalFile } from '../../domain/localFile';
 
 export interface FilePicker {
-  /** Returns copies in the cache, or none when the user cancels or a picker is already open. */
+  /**
+   * Returns copies in the cache, or none when the user cancels or a picker is already open. The
+   * next call deletes the copies that were not moved elsewhere.
+   */
   pickFiles(): Promise<LocalFile[]>;
 }
 
@@ -15,6 +19,7 @@ export function createNativeFilePicker(): FilePicker {
       if (isOpen) return [];
       isOpen = true;
       try {
+        deleteCacheDirectory(cacheDirectoryNames.documentPicker);
         const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
         return (assets ?? []).map(({ uri, name, mimeType }) => ({
           uri,

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import { cacheDirectoryNames, deleteCacheDirectory } from './cacheDirectories';
+
 /** Durable files, addressed by relative path because an iOS update moves the app's container. */
 export interface FileStorage {
   /** Moves a picked or captured file out of the cache, which the system may purge. */
@@ -12,11 +14,6 @@ export interface FileStorage {
   /** Removes cached images, downloads, and the copies that the camera and picker leave. */
   clearCaches(): Promise<void>;
 }
-
-/** Holds files that are handed to another app under their original name. */
-export const exportDirectoryName = 'exports';
-
-const cacheDirectoryNames = [exportDirectoryName, 'Camera', 'DocumentPicker', 'ImageManipulator'];
 
 export const nativeFileStorage: FileStorage = {
   async storeFile(sourceUri, relativePath) {
@@ -35,10 +32,7 @@ export const nativeFileStorage: FileStorage = {
   },
 
   async clearCaches() {
-    for (const name of cacheDirectoryNames) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
+    for (const name of Object.values(cacheDirectoryNames)) deleteCacheDirectory(name);
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

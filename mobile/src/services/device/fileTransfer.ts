@@ -23,7 +23,7 @@ export const nativeFileTransfer: FileTransfer = {
     new File(file.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
-      // The server detects the type, and Android throws on a malformed one from a picker.
+      // The server detects the type, and iOS writes this value into the part's header unescaped.
       mimeType: 'application/octet-stream',
       sessionType: 'foreground',
       headers,

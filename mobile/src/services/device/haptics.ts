@@ -1,10 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 export interface Haptics {
-  /** iOS ignores this while the camera runs. */
+  /** Never rejects, because no action depends on it. iOS ignores it while the camera runs. */
   signalSuccess(): Promise<void>;
 }
 
 export const nativeHaptics: Haptics = {
-  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success).catch(() => undefined),
 };

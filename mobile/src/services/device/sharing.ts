@@ -7,7 +7,7 @@ import type { LocalFile } from '../../domain/localFile';
 
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  /** Opens the system sheet that views, saves or sends `file` under its `name`. */
+  /** Opens the system share sheet for a copy of `file` that has its `name`. */
   shareFile(file: LocalFile): Promise<void>;
 }
 

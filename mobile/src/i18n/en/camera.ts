@@ -1,1 +1,40 @@
-export const camera = {} as const;
+export const camera = {
+  turnTorchOn: 'Turn torch on',
+  turnTorchOff: 'Turn torch off',
+  openSettings: 'Open settings',
+  settingsNotOpened: 'Open your phone’s settings and allow the camera for Tillside.',
+  unavailableTitle: {
+    requesting: 'Allow the camera',
+    denied: 'Camera access is off',
+    failed: 'The camera didn’t start',
+  },
+  scanner: {
+    title: 'Scan product',
+    hint: 'Hold the barcode inside the frame',
+    scanned: 'Barcode scanned',
+    enterManually: 'Enter manually',
+    requesting: 'Tillside uses the camera to read product barcodes.',
+    denied: 'Allow the camera in your phone’s settings to scan barcodes, or type the code.',
+    failed: 'Close any other app that is using it and try again, or type the code.',
+  },
+  photo: {
+    title: 'Add photo',
+    take: 'Take photo',
+    preview: 'The photo you took',
+    retake: 'Retake',
+    accept: 'Use photo',
+    captureFailed: 'Couldn’t take the photo. Please try again.',
+    attachFailed: 'Couldn’t add the photo',
+    requesting: 'Tillside uses the camera to take photos for case notes.',
+    denied:
+      'Allow the camera in your phone’s settings to take photos, or go back and choose a file.',
+    failed: 'Close any other app that is using it and try again, or go back and choose a file.',
+  },
+  viewer: {
+    share: 'Share',
+    shareFailed: 'Couldn’t share this image',
+    shareOffline: 'Reconnect to share',
+    loadFailed: 'Couldn’t show this image',
+    loadFailedMessage: 'Try again, or share it to open it in another app.',
+  },
+} as const;

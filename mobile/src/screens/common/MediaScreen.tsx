@@ -1,0 +1,74 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { ColorSchemeContext, sizes, space } from '../../theme';
+
+/** The root of a camera or image screen, which is dark in both appearances. */
+export function MediaScreen({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <ColorSchemeContext value="dark">
+      {isFocused && <StatusBar style="light" />}
+      <Screen>{children}</Screen>
+    </ColorSchemeContext>
+  );
+}
+
+interface MediaHeaderProps {
+  title: string;
+  /** One icon button, shown at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function MediaHeader({ title, children }: MediaHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
+      <IconButton
+        icon="close"
+        variant="tonal"
+        accessibleName={t('common.close')}
+        onPress={() => navigation.goBack()}
+      />
+      <Text
+        role="heading"
+        variant="subheading"
+        align="center"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.action}>{children}</View>
+    </View>
+  );
+}
+
+export function MediaFooter({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + space.lg }]}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  title: { flex: 1 },
+  action: { width: sizes.touchTarget },
+  footer: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.lg },
+});

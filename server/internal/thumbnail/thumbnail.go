@@ -11,6 +11,7 @@ import (
 	"image/jpeg"
 	_ "image/png" // Registers the PNG decoder.
 	"io"
+	"runtime"
 
 	"github.com/bep/imagemeta"
 	"github.com/kovidgoyal/imaging"
@@ -27,7 +28,10 @@ const (
 	maxSourceSidePixels = 16_384
 	maxSourcePixelCount = 25_000_000
 	// decodeBudgetBytes bounds the pixel buffers of all images that are decoded at one time.
-	decodeBudgetBytes = 75_000_000
+	decodeBudgetBytes    = 96_000_000
+	maxConcurrentDecodes = 4
+	// largeImageBytes is above the size of any photo from the app's camera.
+	largeImageBytes = 16_000_000
 )
 
 // supportedFormats is keyed by the format name that image.DecodeConfig returns.
@@ -49,7 +53,7 @@ func NewGenerator() *Generator {
 }
 
 // Generate returns the thumbnail of source, waiting for its share of the memory budget. It returns
-// no bytes and no error if source is not a decodable image or exceeds the pixel limits.
+// no bytes and no error if source is not a decodable image or exceeds the pixel or memory limits.
 func (g *Generator) Generate(ctx context.Context, source *io.SectionReader) ([]byte, error) {
 	newReader := func() io.ReadSeeker { return io.NewSectionReader(source, 0, source.Size()) }
 
@@ -57,13 +61,21 @@ func (g *Generator) Generate(ctx context.Context, source *io.SectionReader) ([]b
 	if !isSupported || exceedsLimits(config) {
 		return nil, nil
 	}
-	decodedBytes := estimateDecodedBytes(config)
-	if err := g.decodeBudget.Acquire(ctx, decodedBytes); err != nil {
+	decodedBytes := estimateDecodedBytes(source, config, format)
+	if decodedBytes > decodeBudgetBytes {
+		return nil, nil
+	}
+	reservedBytes := max(decodedBytes, decodeBudgetBytes/maxConcurrentDecodes)
+	if err := g.decodeBudget.Acquire(ctx, reservedBytes); err != nil {
 		return nil, fmt.Errorf("wait for the decode budget: %w", err)
 	}
-	defer g.decodeBudget.Release(decodedBytes)
+	defer g.decodeBudget.Release(reservedBytes)
 
 	reduced, isDecoded := decodeReduced(newReader())
+	if decodedBytes > largeImageBytes {
+		// Otherwise the next decode starts while this buffer is still resident, doubling the peak.
+		runtime.GC()
+	}
 	if !isDecoded {
 		return nil, nil
 	}
@@ -80,19 +92,7 @@ func readHeader(source io.Reader) (image.Config, imagemeta.ImageFormat, bool) {
 func exceedsLimits(config image.Config) bool {
 	return min(config.Width, config.Height) < 1 ||
 		max(config.Width, config.Height) > maxSourceSidePixels ||
-		config.Width*config.Height > maxSourcePixelCount ||
-		estimateDecodedBytes(config) > decodeBudgetBytes
-}
-
-func estimateDecodedBytes(config image.Config) int64 {
-	bytesPerPixel := 4
-	switch config.ColorModel {
-	case color.YCbCrModel, color.GrayModel:
-		bytesPerPixel = 3
-	case color.RGBA64Model, color.NRGBA64Model, color.CMYKModel:
-		bytesPerPixel = 8
-	}
-	return int64(config.Width) * int64(config.Height) * int64(bytesPerPixel)
+		config.Width*config.Height > maxSourcePixelCount
 }
 
 // decodeReduced avoids imaging.Decode, which holds every frame of an animation in memory and

@@ -150,6 +150,7 @@ func TestGenerateReturnsNoThumbnail(t *testing.T) {
 		"HEIC":            []byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"),
 		"truncated JPEG":  photo[:len(photo)/2],
 		"too many pixels": encodeTestPNG(t, image.NewGray(image.Rect(0, 0, 5001, 5000))),
+		"too much memory": encodeTestPNG(t, image.NewNRGBA64(image.Rect(0, 0, 4000, 3001))),
 		"side too long":   encodeTestPNG(t, image.NewGray(image.Rect(0, 0, 1, maxSourceSidePixels+1))),
 	}
 	for name, content := range contents {

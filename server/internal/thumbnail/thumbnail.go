@@ -21,6 +21,7 @@ import (
 
 const (
 	maxSidePixels     = 320
+	sampledSidePixels = 3 * maxSidePixels
 	maxThumbnailBytes = 30_000
 	initialQuality    = 75
 	qualityStep       = 15
@@ -102,7 +103,9 @@ func decodeReduced(source io.Reader) (image.Image, bool) {
 	if err != nil || decoded.Bounds().Empty() {
 		return nil, false
 	}
-	return imaging.Fit(decoded, maxSidePixels, maxSidePixels, imaging.Box), true
+	// Sampling before averaging avoids reading every pixel of a large photo.
+	sampled := imaging.Fit(decoded, sampledSidePixels, sampledSidePixels, imaging.NearestNeighbor)
+	return imaging.Fit(sampled, maxSidePixels, maxSidePixels, imaging.Box), true
 }
 
 func flattenOnWhite(source image.Image) image.Image {

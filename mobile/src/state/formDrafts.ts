@@ -1,19 +1,50 @@
 import { z } from 'zod/v3';
 
+import { caseFormSchema, type CaseFormValues } from '../domain/caseForm';
+import type { CustomerFormValues } from '../domain/customerForm';
 import type { KeyValueStorage } from '../services/device/keyValueStorage';
 import { openRecordStore, type RecordStore } from '../services/storage/recordStore';
 
-const draftSchema = z.object({ idempotencyKey: z.string() });
+export interface FormDraft<Values> {
+  idempotencyKey: string;
+  /** Identifies the forms that restore this draft. The scope of an edit is the resource's id. */
+  scopes: string[];
+  /** Only what the user entered, so that a draft puts no copy of the resource on disk. */
+  changes: Partial<Values>;
+  /** The `updated_at` that an edit started from. */
+  updatedAt?: string;
+}
 
-export type CaseDraftStore = RecordStore<z.infer<typeof draftSchema>>;
-export type CustomerDraftStore = RecordStore<z.infer<typeof draftSchema>>;
+/** Drafts keyed by their idempotency key. */
+export type FormDraftStore<Values> = RecordStore<FormDraft<Values>>;
+
+const draftSchema = z.object({
+  idempotencyKey: z.string(),
+  scopes: z.array(z.string()),
+  updatedAt: z.string().optional(),
+});
+
+// A draft holds text as typed, so these schemas have no length or format rules.
+const caseChangesSchema = caseFormSchema
+  .extend({ customer_id: z.string(), title: z.string(), description: z.string(), note: z.string() })
+  .partial();
+
+const customerChangesSchema = z
+  .object({
+    name: z.string(),
+    mobile: z.string(),
+    email: z.string(),
+    city: z.string(),
+    loyalty_id: z.string(),
+  })
+  .partial();
 
 export function openCaseDraftStore(
   storage: KeyValueStorage,
   userId: string,
-): Promise<CaseDraftStore> {
+): Promise<FormDraftStore<CaseFormValues>> {
   return openRecordStore(storage, `users/${userId}/caseDrafts`, {
-    schema: draftSchema,
+    schema: draftSchema.extend({ changes: caseChangesSchema }),
     migrations: [],
   });
 }
@@ -21,9 +52,18 @@ export function openCaseDraftStore(
 export function openCustomerDraftStore(
   storage: KeyValueStorage,
   userId: string,
-): Promise<CustomerDraftStore> {
+): Promise<FormDraftStore<CustomerFormValues>> {
   return openRecordStore(storage, `users/${userId}/customerDrafts`, {
-    schema: draftSchema,
+    schema: draftSchema.extend({ changes: customerChangesSchema }),
     migrations: [],
   });
+}
+
+export function findFormDraft<Values>(
+  store: FormDraftStore<Values>,
+  scopes: string[],
+): FormDraft<Values> | undefined {
+  return Object.values(store.getState()).find((draft) =>
+    draft.scopes.some((scope) => scopes.includes(scope)),
+  );
 }

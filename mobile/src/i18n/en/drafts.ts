@@ -1,1 +1,15 @@
-export const drafts = {} as const;
+export const drafts = {
+  restored: 'Draft restored',
+  discard: 'Discard',
+  kept: 'Draft kept on this phone',
+  changesSaved: 'Changes saved',
+  alreadySaved: 'This was saved earlier. Save again to add your latest changes.',
+  reload: 'Reload',
+  reloading: 'Reloading…',
+  reloadHint: 'Your changes will be kept.',
+  reloaded: 'Reloaded with your changes. Check them and save.',
+  reloadFailed: 'Couldn’t reload',
+  offline: 'You can save when you reconnect. Your draft is kept.',
+  fieldTooLong: 'Use up to {{maxCount}} characters. This has {{actualCount}}.',
+  fieldInvalid: 'Check this and try again',
+} as const;

@@ -1,1 +1,30 @@
-export const search = {} as const;
+export const search = {
+  subtitle: 'Find a customer or a case',
+  target: 'Search for',
+  clear: 'Clear',
+  offline: 'Searching only what’s saved on this phone.',
+  notCachedTitle: 'Not saved on this phone',
+  customer: {
+    label: 'Customer',
+    promptTitle: 'Who are you helping?',
+    promptMessage: 'Type their mobile number to see their details and cases.',
+    viewProfile: 'View profile',
+    noMatchTitle: 'No customer with this number',
+    noMatchMessage: 'Check the number, or add them now. You only need their name.',
+    create: 'Create customer with this number',
+    notCachedMessage: 'We’ll look for this customer when you reconnect.',
+  },
+  case: {
+    label: 'Case',
+    number: 'Case number',
+    placeholder: 'For example C-000123',
+    invalidNumber: 'Enter a case number, such as C-000123',
+    find: 'Find case',
+    promptTitle: 'Have a case number?',
+    promptMessage: 'The digits are enough: 123 opens C-000123. Closed cases are found too.',
+    noMatchTitle: 'No case with that ID',
+    noMatchMessage: 'Check the number. You can open only your own store’s cases.',
+    notCachedMessage: 'Search for this case again when you reconnect.',
+  },
+  failed: 'Couldn’t search',
+} as const;

@@ -1,4 +1,45 @@
 import type { caseForm as source } from '../en/caseForm';
 import type { Translation } from '../Translation';
 
-export const caseForm: Translation<typeof source> = {};
+export const caseForm: Translation<typeof source> = {
+  createTitle: 'नया केस',
+  editTitle: 'केस में बदलाव',
+  notFound: 'केस नहीं मिला',
+  save: 'केस सेव करें',
+  created: 'केस सेव हो गया',
+  customer: {
+    mobile: 'ग्राहक का मोबाइल नंबर',
+    required: 'मोबाइल नंबर से ग्राहक खोजकर उन्हें चुनें',
+    select: 'चुनें',
+    selectPerson: '{{name}} को चुनें',
+    change: 'बदलें',
+    changeCustomer: 'ग्राहक बदलें',
+    notCached: 'ग्राहक की जानकारी नेटवर्क आने पर लोड होगी।',
+    openCases_one: 'इस ग्राहक का एक केस पहले से खुला है',
+    openCases_other: 'इस ग्राहक के केस पहले से खुले हैं',
+    viewOpenCases: 'देखें',
+  },
+  type: 'प्रकार',
+  title: 'विषय',
+  titlePlaceholder: 'कुछ शब्दों में, बात क्या है?',
+  invalidTitle: 'कम से कम 3 अक्षरों का विषय लिखें',
+  category: 'श्रेणी',
+  priority: 'प्राथमिकता',
+  description: 'विवरण',
+  descriptionPlaceholder: 'क्या हुआ, और ग्राहक क्या चाहते हैं?',
+  optionsNotCached: 'सूची नेटवर्क आने पर लोड होगी।',
+  status: 'स्थिति',
+  note: 'यह कैसे हल हुआ?',
+  notePlaceholder: 'यह केस के नोट में जुड़ जाएगा।',
+  assignee: 'ज़िम्मेदार',
+  assigneeLocked: 'सिर्फ़ मैनेजर केस किसी और को सौंप सकते हैं।',
+  assigneeUnavailable: 'ये अब आपके स्टोर में नहीं हैं। किसी और को चुनें।',
+  assigneePlaceholder: 'किसी को चुनें',
+  notPermitted: 'आप यह केस नहीं बदल सकते',
+  notPermittedReason: 'इसे सिर्फ़ {{name}}, केस बनाने वाले या मैनेजर बदल सकते हैं।',
+  closing: {
+    title: 'यह केस बंद करें?',
+    message: 'बंद केस न दोबारा खुल सकता है, न बदला जा सकता है।',
+    confirm: 'सेव करके बंद करें',
+  },
+};

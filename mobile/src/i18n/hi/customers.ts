@@ -1,4 +1,42 @@
 import type { customers as source } from '../en/customers';
 import type { Translation } from '../Translation';
 
-export const customers: Translation<typeof source> = {};
+export const customers: Translation<typeof source> = {
+  name: 'नाम',
+  mobile: 'मोबाइल नंबर',
+  email: 'ईमेल',
+  city: 'शहर',
+  loyaltyId: 'लॉयल्टी आईडी',
+  mobilePlaceholder: '10 अंकों का मोबाइल नंबर',
+  invalidMobile: '10 अंकों का सही मोबाइल नंबर लिखें',
+  notFound: 'ग्राहक नहीं मिला',
+  newCase: 'नया केस',
+  profile: {
+    title: 'ग्राहक',
+    edit: 'बदलें',
+    notAdded: 'दर्ज नहीं',
+    openCount: 'यहाँ खुले',
+    since: 'कब से ग्राहक',
+    openCases: 'खुले केस',
+    pastCases: 'पुराने केस',
+    noOpenCases: 'इस स्टोर में कोई खुला केस नहीं है।',
+    noPastCases: 'इस स्टोर में कोई पुराना केस नहीं है।',
+    detailsNotCached: 'बाक़ी जानकारी नेटवर्क आने पर लोड होगी।',
+    casesNotCached: 'ये नेटवर्क आने पर लोड होंगे।',
+  },
+  form: {
+    createTitle: 'नया ग्राहक',
+    editTitle: 'ग्राहक की जानकारी बदलें',
+    namePlaceholder: 'पूरा नाम',
+    emailPlaceholder: 'name@example.com',
+    cityPlaceholder: 'शहर या क़स्बा',
+    loyaltyIdPlaceholder: 'कार्ड पर लिखा नंबर',
+    invalidName: 'कम से कम 2 अक्षरों का नाम लिखें',
+    invalidEmail: 'सही ईमेल पता लिखें',
+    save: 'ग्राहक सेव करें',
+    created: 'ग्राहक जुड़ गया',
+    viewDuplicate: 'ग्राहक देखें',
+    selectDuplicate: 'इन्हें चुनें',
+    conflict: 'इस ग्राहक की जानकारी किसी और ने बदल दी है — रीलोड करें।',
+  },
+};

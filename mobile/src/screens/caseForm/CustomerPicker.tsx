@@ -1,0 +1,93 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useCustomerSearch } from '../../hooks/useCustomerSearch';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { space } from '../../theme';
+import { CustomerCard } from '../common/CustomerCard';
+import { MobileNumberField } from '../common/MobileNumberField';
+import { SectionFallback } from '../common/SectionFallback';
+import { useMobileSearchInput } from '../common/useMobileSearchInput';
+
+interface CustomerPickerProps {
+  ref: Ref<TextInput>;
+  /** True after the form was submitted with no customer. */
+  isInvalid: boolean;
+  onSelect: (customerId: string) => void;
+}
+
+export function CustomerPicker({ ref, isInvalid, onSelect }: CustomerPickerProps) {
+  const { t } = useTranslation();
+  const { mobile, fieldProps } = useMobileSearchInput();
+  const requiredMessage = isInvalid ? t('caseForm.customer.required') : undefined;
+  return (
+    <View style={styles.stack}>
+      <MobileNumberField
+        {...fieldProps}
+        ref={ref}
+        label={t('caseForm.customer.mobile')}
+        error={fieldProps.error ?? requiredMessage}
+        autoFocus
+      />
+      {mobile && <PickerResult mobile={mobile} onSelect={onSelect} />}
+    </View>
+  );
+}
+
+interface PickerResultProps {
+  mobile: string;
+  onSelect: (customerId: string) => void;
+}
+
+function PickerResult({ mobile, onSelect }: PickerResultProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isOnline = useIsOnline();
+  const { query, match } = useCustomerSearch(mobile);
+  useAnnouncement(match === null ? t('search.customer.noMatchTitle') : match?.name);
+
+  if (match === undefined) {
+    return (
+      <SectionFallback
+        query={query}
+        errorTitle={t('search.failed')}
+        offlineMessage={t('search.customer.notCachedMessage')}
+      />
+    );
+  }
+  if (match === null) {
+    return (
+      <Card style={styles.stack}>
+        <Text variant="label">{t('search.customer.noMatchTitle')}</Text>
+        <Button
+          variant="tonal"
+          label={t('search.customer.create')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('CustomerForm', { mobile, caseFormKey: route.key })}
+        />
+      </Card>
+    );
+  }
+  const selectMatch = () => onSelect(match.id);
+  return (
+    <CustomerCard customer={match} onPress={selectMatch}>
+      <TextButton
+        label={t('caseForm.customer.select')}
+        accessibleName={t('caseForm.customer.selectPerson', { name: match.name })}
+        onPress={selectMatch}
+      />
+    </CustomerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+});

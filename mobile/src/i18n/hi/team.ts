@@ -1,4 +1,42 @@
 import type { team as source } from '../en/team';
 import type { Translation } from '../Translation';
 
-export const team: Translation<typeof source> = {};
+export const team: Translation<typeof source> = {
+  title: 'टीम का काम',
+  totals: { open: 'खुले', overdue: 'देरी वाले', toReassign: 'सौंपने बाक़ी' },
+  formerStaff: 'अब इस स्टोर में नहीं',
+  formerStaffHint: 'इनके केस किसी साथी को सौंप दें, ताकि कोई ग्राहक इंतज़ार में न रहे।',
+  currentStaff: 'आपकी टीम',
+  hasLeft: 'स्टोर छोड़ चुके',
+  nameWithYou: '{{name}} (आप)',
+  openCount: '{{openCount}} खुले',
+  overdueCount: '{{overdueCount}} में देरी',
+  managersOnly: {
+    title: 'सिर्फ़ मैनेजर के लिए',
+    message: 'सिर्फ़ स्टोर मैनेजर टीम का काम देख सकते हैं और केस किसी और को सौंप सकते हैं।',
+  },
+  empty: {
+    title: 'कोई खुला केस नहीं',
+    message: 'इस स्टोर में {{name}} के पास कोई खुला केस नहीं है।',
+    action: 'टीम पर लौटें',
+  },
+  caseCount_one: '{{count}} खुला केस',
+  caseCount_other: '{{count}} खुले केस',
+  selectedCount: '{{totalCount}} में से {{selectedCount}} चुने',
+  selectAll: 'सभी चुनें',
+  clearSelection: 'चुनाव हटाएँ',
+  selectionTooLarge: 'सभी केस चुनें, या एक बार में {{maxCount}} तक।',
+  openCase: 'केस {{caseNumber}} खोलें',
+  selectCases: 'सौंपने के लिए केस चुनें',
+  reassign_one: '{{count}} केस सौंपें',
+  reassign_other: '{{count}} केस सौंपें',
+  reassignFrom: 'अभी {{name}} के पास',
+  newAssignee: 'अब कौन सँभालेगा?',
+  noColleague: 'इस स्टोर में और कोई नहीं है। एडमिन से किसी साथी को जोड़ने के लिए कहें।',
+  confirm: 'सौंपें',
+  reassignFailed: 'केस सौंपे नहीं जा सके',
+  assigneeLeft: 'ये साथी स्टोर छोड़ चुके हैं। किसी और को चुनें।',
+  reassigned_one: '{{count}} केस {{name}} को सौंपा गया',
+  reassigned_other: '{{count}} केस {{name}} को सौंपे गए',
+  nothingReassigned: 'ये केस पहले ही बंद हो चुके हैं या किसी और को सौंपे जा चुके हैं।',
+};

@@ -1,29 +1,76 @@
-import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
-
-import { NewCaseButton } from './NewCaseButton';
-import { TabHeader } from '../../components/Header';
+import { CaseListEmptyState } from './CaseListEmptyState';
+import { CaseListFooter } from './CaseListFooter';
+import { CaseListHeader } from './CaseListHeader';
+import { FilterBar } from './FilterBar';
+import { NewCaseButton, newCaseButtonClearance } from './NewCaseButton';
+import { SearchHeader } from './SearchHeader';
+import { useListSearch } from './useListSearch';
 import { Screen } from '../../components/Screen';
-import { useCaseList } from '../../hooks/useCaseList';
-import { useProfile } from '../../hooks/useSession';
+import {
+  buildCaseCriteria,
+  countActiveFilters,
+  emptyFilters,
+  type CaseFilters,
+  type ListScope,
+} from '../../domain/caseFilters';
+import { useCaseFilters } from '../../hooks/useCaseFilters';
+import { useCaseCounts } from '../../hooks/useCaseList';
+import { useMatchingCases } from '../../hooks/useMatchingCases';
+import { useStoreCalendar } from '../../hooks/useStoreCalendar';
 import { CaseRow } from '../common/CaseRow';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { PagedCaseList } from '../common/PagedCaseList';
+import { reportStorageFailure } from '../common/reportStorageFailure';
 
-export function CaseListScreen({ scope }: { scope: 'store' | 'mine' }) {
-  const { t } = useTranslation();
-  const { store } = useProfile();
-  const query = useCaseList({ scope });
+export function CaseListScreen({ scope }: { scope: ListScope }) {
+  const { today } = useStoreCalendar();
+  const { filters, saveFilters } = useCaseFilters(scope);
+  const search = useListSearch();
+  const criteria = buildCaseCriteria(filters, search.appliedText, today);
+  const matches = useMatchingCases(scope, criteria);
+  const countsQuery = useCaseCounts(scope);
+
+  function updateFilters(changes: Partial<CaseFilters>) {
+    saveFilters({ ...filters, ...changes }).catch(reportStorageFailure);
+  }
+
   return (
     <Screen>
-      <TabHeader
-        title={t(scope === 'store' ? 'common.tabs.StoreCases' : 'common.tabs.MyCases')}
-        subtitle={store.name}
+      {search.isOpen ? (
+        <SearchHeader search={search} />
+      ) : (
+        <CaseListHeader
+          scope={scope}
+          matches={matches}
+          openCount={countsQuery.data?.total}
+          onSearchPress={search.openSearch}
+        />
+      )}
+      <OfflineBanner updatedAt={matches.updatedAt} />
+      <FilterBar
+        filters={filters}
+        counts={countsQuery.data}
+        hasSearchText={search.appliedText !== ''}
+        onChange={updateFilters}
       />
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      <FlashList
-        data={query.data}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CaseRow summary={item} />}
+      <PagedCaseList
+        // Other criteria make another list, which starts at its top.
+        key={JSON.stringify(criteria)}
+        query={matches.query}
+        cases={matches.cases}
+        renderCase={(summary) => <CaseRow summary={summary} />}
+        emptyState={
+          <CaseListEmptyState
+            scope={scope}
+            matches={matches}
+            hasFilters={countActiveFilters(filters) > 0}
+            onClearFilters={() => updateFilters(emptyFilters)}
+            onClearSearch={search.clearText}
+          />
+        }
+        footer={<CaseListFooter matches={matches} />}
+        bottomPadding={newCaseButtonClearance}
+        onRefresh={() => Promise.all([matches.query.refetch(), countsQuery.refetch()])}
       />
       <NewCaseButton />
     </Screen>

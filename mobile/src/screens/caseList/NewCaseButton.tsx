@@ -8,6 +8,11 @@ import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { boxShadows, createStyleHook, radii, space } from '../../theme';
 
+const buttonHeight = 56;
+
+/** The bottom padding with which a list's last row scrolls clear of the button. */
+export const newCaseButtonClearance = buttonHeight + space.xl;
+
 export function NewCaseButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,7 +46,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   shadow: { boxShadow: boxShadows.floating },
   button: {
-    minHeight: 56,
+    minHeight: buttonHeight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { arePropsDeepEqual } from './arePropsDeepEqual';
+import { CallButton } from './CallButton';
+import { CaseRowAccessory, CaseRowContent } from './CaseRowContent';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { CaseSummary } from '../../domain/models';
 import { useApp } from '../../hooks/useApp';
-import { sizes, space } from '../../theme';
-import { CallButton } from './CallButton';
-import { CaseRowContent } from './CaseRowContent';
 
 interface CaseRowProps {
   summary: CaseSummary;
@@ -26,29 +26,20 @@ export const CaseRow = memo(function CaseRow({ summary, hasCallButton = true }: 
       <Touchable onPress={() => navigation.navigate('CaseDetail', { caseId: summary.id })}>
         <CaseRowContent summary={summary} />
         {!isCallable && (
-          <View style={styles.accessory}>
+          <CaseRowAccessory>
             <Icon name="chevron-right" size={24} />
-          </View>
+          </CaseRowAccessory>
         )}
       </Touchable>
       {isCallable && (
-        <View style={styles.accessory}>
+        <CaseRowAccessory>
           <CallButton customer={summary.customer} relatedCase={summary} />
-        </View>
+        </CaseRowAccessory>
       )}
     </Card>
   );
-});
+}, arePropsDeepEqual);
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  accessory: {
-    position: 'absolute',
-    right: space.md,
-    bottom: 20,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -1,6 +1,9 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { caseTypeIcons } from './caseAppearance';
+import { CaseStatusBadge } from './CaseStatusBadge';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import type { CaseSummary } from '../../domain/models';
@@ -9,8 +12,6 @@ import { useProfile } from '../../hooks/useSession';
 import { useStoreCalendar } from '../../hooks/useStoreCalendar';
 import { formatTimestamp } from '../../i18n/dateFormat';
 import { sizes, space } from '../../theme';
-import { caseTypeIcons } from './caseAppearance';
-import { CaseStatusBadge } from './CaseStatusBadge';
 
 /** The texts of a case's card, with room at the trailing edge for one control. */
 export function CaseRowContent({ summary }: { summary: CaseSummary }) {
@@ -59,6 +60,11 @@ export function CaseRowContent({ summary }: { summary: CaseSummary }) {
   );
 }
 
+/** Positions a control in the space that `CaseRowContent` leaves for it. */
+export function CaseRowAccessory({ children }: { children: ReactNode }) {
+  return <View style={styles.accessory}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   content: { gap: space.xs, padding: space.md, paddingLeft: space.lg },
   heading: {
@@ -72,4 +78,13 @@ const styles = StyleSheet.create({
   customerName: { flexShrink: 1 },
   createdDate: { flexShrink: 0 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  accessory: {
+    position: 'absolute',
+    right: space.md,
+    bottom: 20,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

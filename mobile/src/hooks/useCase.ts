@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useAction } from './useAction';
 import { useSession } from './useSession';
 import type { CaseSummary } from '../domain/models';
 import type { CrmApi } from '../services/api/CrmApi';
@@ -22,4 +23,13 @@ export function useCachedCaseSummary(caseId: string): CaseSummary | undefined {
     () => listCachedCaseSummaries(queryClient).find(({ id }) => id === caseId),
     [queryClient, caseId],
   );
+}
+
+/** The action that fetches a case again after a conflict. */
+export function useCaseReload(caseId: string, onReloaded: () => void) {
+  const { api, queryClient } = useSession();
+  return useAction(async () => {
+    await queryClient.fetchQuery(buildCaseQueryOptions(api, caseId));
+    onReloaded();
+  });
 }

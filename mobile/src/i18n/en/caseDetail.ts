@@ -6,8 +6,13 @@ export const caseDetail = {
   detailsOffline: 'The rest of this case will load when you reconnect.',
   detailsFailed: 'Couldn’t load the rest of this case',
   reload: 'Reload',
+  priority: '{{priority}} priority',
   fields: { category: 'Category', assignee: 'Assignee', created: 'Created' },
-  closed: { title: 'This case is closed', message: 'Closed: {{date}}. It can’t be changed.' },
+  closed: {
+    title: 'This case is closed',
+    message: 'It was closed on {{date}} and can’t be changed.',
+    unsentDraft: 'You can still send the note you started below.',
+  },
   notPermitted: {
     title: 'Only {{names}} or a manager can edit this case',
     message: 'You can still call the customer and add notes.',
@@ -21,14 +26,14 @@ export const caseDetail = {
     close: 'Close case',
   },
   statusFailed: 'Couldn’t change the status',
-  statusChanged: 'Status changed to {{status}}',
   resolution: {
     title: 'Resolve this case',
     subtitle: 'It stays listed until it is closed.',
     label: 'How was it resolved?',
     placeholder: 'What did you do for the customer?',
     required: 'Write how the case was resolved',
-    tooLong: 'Keep it to {{maxLength}} characters or fewer',
+    unavailable: 'This case has changed, and you can’t resolve it now',
+    saveAsNote: 'Save as note',
   },
   closing: {
     title: 'Close this case?',
@@ -42,6 +47,7 @@ export const caseDetail = {
     inThreeDays: 'In 3 days',
     pickDate: 'Pick a date',
     remove: 'Remove follow-up',
+    saving: 'Saving…',
     failed: 'Couldn’t save the follow-up',
   },
 } as const;

@@ -8,9 +8,14 @@ export const caseDetail: Translation<typeof source> = {
   offline: 'अभी बदलाव नहीं हो सकते। नोट नेटवर्क आने पर भेजे जाएँगे।',
   detailsOffline: 'इस केस की बाक़ी जानकारी नेटवर्क आने पर लोड होगी।',
   detailsFailed: 'केस की बाक़ी जानकारी लोड नहीं हो सकी',
-  reload: 'रीलोड करें',
+  reload: 'रीलोड',
+  priority: 'प्राथमिकता: {{priority}}',
   fields: { category: 'श्रेणी', assignee: 'ज़िम्मेदार', created: 'दर्ज हुआ' },
-  closed: { title: 'यह केस बंद है', message: 'बंद हुआ: {{date}}। अब इसमें बदलाव नहीं हो सकता।' },
+  closed: {
+    title: 'यह केस बंद है',
+    message: 'यह {{date}} को बंद हुआ। अब इसमें बदलाव नहीं हो सकता।',
+    unsentDraft: 'नीचे लिखा अपना नोट आप अब भी भेज सकते हैं।',
+  },
   notPermitted: {
     title: 'इस केस को सिर्फ़ {{names}} या मैनेजर बदल सकते हैं',
     message: 'आप ग्राहक को कॉल कर सकते हैं और नोट जोड़ सकते हैं।',
@@ -24,14 +29,14 @@ export const caseDetail: Translation<typeof source> = {
     close: 'केस बंद करें',
   },
   statusFailed: 'स्थिति नहीं बदल सकी',
-  statusChanged: 'नई स्थिति: {{status}}',
   resolution: {
     title: 'यह केस हल करें',
     subtitle: 'बंद होने तक यह सूची में रहेगा।',
     label: 'यह कैसे हल हुआ?',
     placeholder: 'आपने ग्राहक के लिए क्या किया?',
     required: 'लिखें कि केस कैसे हल हुआ',
-    tooLong: 'ज़्यादा से ज़्यादा {{maxLength}} अक्षर लिखें',
+    unavailable: 'यह केस बदल गया है, अब आप इसे हल नहीं कर सकते',
+    saveAsNote: 'नोट में सेव करें',
   },
   closing: {
     title: 'यह केस बंद करें?',
@@ -45,6 +50,7 @@ export const caseDetail: Translation<typeof source> = {
     inThreeDays: '3 दिन बाद',
     pickDate: 'तारीख़ चुनें',
     remove: 'फ़ॉलो-अप हटाएँ',
+    saving: 'सेव हो रहा है…',
     failed: 'फ़ॉलो-अप सेव नहीं हो सका',
   },
 };

@@ -1,4 +1,46 @@
 import type { products as source } from '../en/products';
 import type { Translation } from '../Translation';
 
-export const products: Translation<typeof source> = {};
+export const products: Translation<typeof source> = {
+  title: 'प्रोडक्ट',
+  scan: 'स्कैन',
+  enterCode: 'कोड डालें',
+  empty: 'इस केस में कोई प्रोडक्ट नहीं है।',
+  emptyHint: 'अभी कोई प्रोडक्ट नहीं। बारकोड स्कैन करें या कोड डालें।',
+  unknownName: 'अज्ञात प्रोडक्ट',
+  increase: '{{name}} की मात्रा बढ़ाएँ',
+  decrease: '{{name}} की मात्रा घटाएँ',
+  remove: '{{name}} हटाएँ',
+  quantityOf: '{{name}} की मात्रा: {{quantity}}',
+  quantityLimit: 'एक प्रोडक्ट के ज़्यादा से ज़्यादा 99 नग जोड़ सकते हैं',
+  quantityFailed: 'मात्रा {{quantity}} नहीं हो सकी',
+  adding: '{{code}} जोड़ा जा रहा है',
+  addingOffline: 'यह नेटवर्क आने पर जुड़ जाएगा।',
+  addFailed: '{{code}} नहीं जुड़ सका',
+  changeNotSaved: '{{caseNumber}} में प्रोडक्ट का बदलाव सेव नहीं हुआ',
+  discard: 'रहने दें',
+  invalidCode: 'कोड में 20 तक अंग्रेज़ी अक्षर और अंक होते हैं',
+  unknown: {
+    question: 'अज्ञात प्रोडक्ट के रूप में जोड़ें?',
+    message: '{{code}} कैटलॉग में नहीं है। केस में सिर्फ़ कोड रहेगा, नाम या क़ीमत नहीं।',
+    confirm: 'फिर भी जोड़ें',
+  },
+  entry: {
+    title: 'प्रोडक्ट जोड़ें',
+    code: 'बारकोड या SKU',
+    codeRequired: 'बारकोड या SKU डालें',
+    quantity: 'मात्रा',
+    invalidQuantity: '1 से 99 तक की मात्रा डालें',
+    previewHint: 'प्रोडक्ट का नाम और क़ीमत यहाँ दिखेगी।',
+    checking: 'कैटलॉग में देख रहे हैं…',
+    noMatch: 'कैटलॉग में नहीं मिला',
+    lookupFailed: 'कैटलॉग की जाँच नहीं हो सकी',
+    confirm: 'जोड़ें',
+  },
+  removal: {
+    title: 'यह प्रोडक्ट हटाएँ?',
+    message: '{{name}} इस केस से हट जाएगा।',
+    confirm: 'हटाएँ',
+    failed: 'प्रोडक्ट नहीं हट सका',
+  },
+};

@@ -1,71 +1,94 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
+import { CaseOverview } from './CaseOverview';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useCachedCaseSummary, useCase } from '../../hooks/useCase';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { getErrorCode } from '../../services/api/CrmError';
 import { space } from '../../theme';
-import { CallButton } from '../common/CallButton';
-import { CustomerCard } from '../common/CustomerCard';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { QueryFallback } from '../common/QueryFallback';
 import { useRefreshControl } from '../common/useRefreshControl';
-import { CaseTimeline } from '../notes/CaseTimeline';
+import { CaseTimeline, type CaseTimelineRef } from '../notes/CaseTimeline';
 import { NoteComposer } from '../notes/NoteComposer';
-import { CaseSummaryCard } from './CaseSummaryCard';
 
-export function CaseDetailScreen({ route, navigation }: ScreenProps<'CaseDetail'>) {
+export function CaseDetailScreen(props: ScreenProps<'CaseDetail'>) {
+  // Navigating to another case while this route is on top changes only its parameters.
+  return <CaseDetailContent key={props.route.params.caseId} {...props} />;
+}
+
+function CaseDetailContent({ route, navigation }: ScreenProps<'CaseDetail'>) {
   const { caseId } = route.params;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const query = useCase(caseId);
   const cachedSummary = useCachedCaseSummary(caseId);
   const refreshControl = useRefreshControl(query.refetch);
+  const timelineRef = useRef<CaseTimelineRef>(null);
   const summary = query.data ?? cachedSummary;
+  const isClosed = summary?.status === 'closed';
+  // The server accepts notes on a closed case, so a note begun before it closed can be sent.
+  const isClosedWithDraft = useStore(
+    useSession().noteDrafts,
+    (drafts) => isClosed && caseId in drafts,
+  );
 
-  if (!summary) {
+  if (!summary || getErrorCode(query.error) === 'not_found') {
     return (
       <Screen>
         <StackHeader title={t('caseDetail.title')} />
-        <QueryFallback query={query} skeletonCardCount={3} />
+        <OfflineBanner />
+        <ScrollView contentContainerStyle={styles.fallback}>
+          <QueryFallback
+            query={query}
+            skeletonCardCount={3}
+            notFoundTitle={t('caseDetail.notFound')}
+          />
+        </ScrollView>
       </Screen>
     );
   }
-  const header = (
-    <View style={styles.sections}>
-      <CaseSummaryCard summary={summary} description={query.data?.description} />
-      <CustomerCard
-        customer={summary.customer}
-        onPress={() => navigation.navigate('CustomerProfile', { customerId: summary.customer_id })}
-      >
-        <CallButton customer={summary.customer} relatedCase={summary} />
-      </CustomerCard>
-    </View>
-  );
+
   return (
     <Screen>
       <StackHeader title={summary.case_number}>
-        <TextButton
-          label={t('caseDetail.edit')}
-          disabled={!isOnline || !query.data?.can_edit}
-          onPress={() => navigation.navigate('CaseForm', { caseId })}
-        />
+        {!isClosed && (
+          <TextButton
+            label={t('caseDetail.edit')}
+            disabled={!isOnline || !query.data?.can_edit}
+            onPress={() => navigation.navigate('CaseForm', { caseId })}
+          />
+        )}
       </StackHeader>
-      <OfflineBanner message={t('caseDetail.offline')} />
+      <OfflineBanner updatedAt={query.dataUpdatedAt} message={t('caseDetail.offline')} />
       <CaseTimeline
+        ref={timelineRef}
         caseId={caseId}
         caseDetail={query.data}
-        header={header}
         refreshControl={refreshControl}
+        header={
+          <CaseOverview
+            summary={summary}
+            query={query}
+            hasNoteDraft={isClosedWithDraft}
+            onRevealProducts={(offset) => timelineRef.current?.scrollToOffset({ offset })}
+          />
+        }
       />
-      {summary.status !== 'closed' && (
+      {(!isClosed || isClosedWithDraft) && (
         <NoteComposer caseId={caseId} caseNumber={summary.case_number} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: space.md } });
+const styles = StyleSheet.create({
+  fallback: { flexGrow: 1, padding: space.lg },
+});

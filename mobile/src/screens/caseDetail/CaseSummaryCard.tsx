@@ -26,40 +26,42 @@ export function CaseSummaryCard({ summary, description, children }: CaseSummaryC
   const calendar = useStoreCalendar();
   const translateCategory = useCategoryTranslator();
   const isMine = summary.assignee_id === useProfile().id;
-  const isHighPriority = summary.priority === 'high';
+  const priority = t(`cases.priority.${summary.priority}`);
   return (
     <Card style={styles.card}>
-      <View style={styles.labels}>
-        <CaseStatusBadge status={summary.status} />
-        <IconLabel icon={caseTypeIcons[summary.type]} label={t(`cases.type.${summary.type}`)} />
-        <IconLabel
-          icon={isHighPriority ? 'flag' : 'outlined-flag'}
-          color={isHighPriority ? 'error' : 'textSecondary'}
-          label={t(`cases.priority.${summary.priority}`)}
-        />
-      </View>
-      <Text role="heading" variant="heading" selectable>
-        {summary.title}
-      </Text>
-      {Boolean(description) && (
-        <Text color="textSecondary" selectable>
-          {description}
+      <View style={styles.content}>
+        <View style={styles.labels}>
+          <CaseStatusBadge status={summary.status} />
+          <IconLabel icon={caseTypeIcons[summary.type]} label={t(`cases.type.${summary.type}`)} />
+          {summary.priority === 'high' ? (
+            <IconLabel icon="flag" color="error" label={priority} />
+          ) : (
+            <IconLabel icon="outlined-flag" label={t('caseDetail.priority', { priority })} />
+          )}
+        </View>
+        <Text role="heading" variant="heading" selectable>
+          {summary.title}
         </Text>
-      )}
-      <Divider />
-      <View style={styles.fields}>
-        <LabelledValue
-          label={t('caseDetail.fields.category')}
-          value={translateCategory(summary.category)}
-        />
-        <LabelledValue
-          label={t('caseDetail.fields.assignee')}
-          value={isMine ? t('common.you') : summary.assignee_name}
-        />
-        <LabelledValue
-          label={t('caseDetail.fields.created')}
-          value={formatTimestamp(t, summary.created_at, calendar)}
-        />
+        {Boolean(description) && (
+          <Text color="textSecondary" selectable>
+            {description}
+          </Text>
+        )}
+        <Divider />
+        <View style={styles.fields}>
+          <LabelledValue
+            label={t('caseDetail.fields.category')}
+            value={translateCategory(summary.category)}
+          />
+          <LabelledValue
+            label={t('caseDetail.fields.assignee')}
+            value={isMine ? t('common.you') : summary.assignee_name}
+          />
+          <LabelledValue
+            label={t('caseDetail.fields.created')}
+            value={formatTimestamp(t, summary.created_at, calendar)}
+          />
+        </View>
       </View>
       {children}
     </Card>
@@ -78,7 +80,8 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
+  card: { paddingBottom: 0 },
+  content: { gap: space.sm, paddingBottom: space.md },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ProductCodeSheet } from './ProductCodeSheet';
+import { ProductList } from './ProductList';
+import { UnsavedAdditionCard } from './UnsavedAdditionCard';
+import { useScannerResult } from './useScannerResult';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/Toast';
+import { hasUnknownProduct } from '../../../domain/caseProducts';
+import type { CaseDetail, NewCaseProduct } from '../../../domain/models';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useProductAdditions } from '../../../hooks/useProductAdditions';
+import { space } from '../../../theme';
+
+interface ProductSectionProps {
+  caseDetail: CaseDetail;
+  /** Receives the section's offset in its parent when an addition needs it in view. */
+  onReveal: (offset: number) => void;
+}
+
+export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
+  const { id: caseId, case_number: caseNumber, can_edit: canEdit, products } = caseDetail;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const sectionOffset = useRef(0);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const additions = useProductAdditions(caseId, reportUnseenFailure);
+  const { unsavedAdditions } = additions;
+  // A stepper sends a total, which would overwrite what an earlier addition merges into its row.
+  const isAdding = unsavedAdditions.some(({ error }) => error === null);
+
+  function reportUnseenFailure() {
+    if (navigation.isFocused()) return;
+    showToast({ icon: 'error', message: t('products.changeNotSaved', { caseNumber }) });
+  }
+
+  function addProduct(product: Required<NewCaseProduct>) {
+    additions.addProduct(product);
+    onReveal(sectionOffset.current);
+  }
+
+  useScannerResult((result) => {
+    if (result === 'manualEntry') {
+      setIsEnteringCode(true);
+      return;
+    }
+    const { code } = result;
+    addProduct({ code, quantity: 1, allow_unknown_product: hasUnknownProduct(products, code) });
+  });
+
+  return (
+    <View
+      style={styles.section}
+      onLayout={(event) => {
+        sectionOffset.current = event.nativeEvent.layout.y;
+      }}
+    >
+      <SectionHeader title={t('products.title')}>
+        {canEdit && (
+          <>
+            <Chip
+              icon="qr-code-scanner"
+              label={t('products.scan')}
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('Scanner', { caseId })}
+            />
+            <Chip
+              icon="keyboard"
+              label={t('products.enterCode')}
+              disabled={!isOnline}
+              onPress={() => setIsEnteringCode(true)}
+            />
+          </>
+        )}
+      </SectionHeader>
+      {unsavedAdditions.map((addition) => (
+        <UnsavedAdditionCard
+          key={addition.idempotencyKey}
+          addition={addition}
+          onRetry={() => additions.retryAddition(addition)}
+          onAcceptUnknown={() => additions.acceptUnknownProduct(addition)}
+          onDiscard={() => additions.discardAddition(addition)}
+        />
+      ))}
+      <ProductList
+        caseDetail={caseDetail}
+        disabled={!isOnline || isAdding}
+        onFailure={reportUnseenFailure}
+      />
+      {products.length === 0 && unsavedAdditions.length === 0 && (
+        <Card>
+          <Text variant="caption" color="textSecondary">
+            {t(canEdit ? 'products.emptyHint' : 'products.empty')}
+          </Text>
+        </Card>
+      )}
+      <ProductCodeSheet
+        isVisible={isEnteringCode}
+        rows={products}
+        onAdd={addProduct}
+        onClose={() => setIsEnteringCode(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+});

@@ -1,0 +1,24 @@
+import { recordDeviceEvent } from './deviceState';
+import type { Sharing } from '../../mobile/src/services/device/sharing';
+
+function startDownload(uri: string, fileName: string) {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = fileName;
+  link.click();
+}
+
+/** Saves as a download whatever a phone would hand to its share sheet. */
+export const browserSharing: Sharing = {
+  shareText(text) {
+    recordDeviceEvent('sharedText', text);
+    startDownload(URL.createObjectURL(new Blob([text])), 'shared.txt');
+    return Promise.resolve();
+  },
+
+  shareFile({ uri, name }) {
+    recordDeviceEvent('sharedFile', name);
+    startDownload(uri, name);
+    return Promise.resolve();
+  },
+};

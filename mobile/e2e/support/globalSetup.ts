@@ -1,0 +1,41 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import sirv from 'sirv';
+
+import { buildServer } from '../../../dev/server/serverProcess';
+
+const runProgram = promisify(execFile);
+
+async function serveWebExport(outputDirectory: string): Promise<Server> {
+  await runProgram('npx', ['expo', 'export', '--platform=web', `--output-dir=${outputDirectory}`], {
+    cwd: path.resolve(__dirname, '../../../dev'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  const webServer = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');
+  await once(webServer, 'listening');
+  return webServer;
+}
+
+/** Builds the server and the app once, and passes their locations to the workers. */
+export default async function prepareBuilds(): Promise<() => Promise<void>> {
+  const buildDirectory = await mkdtemp(path.join(tmpdir(), 'tillside-e2e-'));
+  process.env.TEST_SERVER_BINARY ??= await buildServer(buildDirectory);
+
+  let webServer: Server | undefined;
+  if (!process.env.E2E_APP_URL) {
+    webServer = await serveWebExport(path.join(buildDirectory, 'web'));
+    process.env.E2E_APP_URL = `http://127.0.0.1:${(webServer.address() as AddressInfo).port}`;
+  }
+
+  return async () => {
+    webServer?.close();
+    await rm(buildDirectory, { recursive: true });
+  };
+}

@@ -26,7 +26,7 @@ func TestDocumentedSQL(t *testing.T) {
 		databasetest.Exec(t, tillside.db, strings.ReplaceAll(match[1], "<password>", password))
 	}
 	server := tillside.startServer(t)
-	require.Equal(t, http.StatusOK, server.signIn(t, "ravi@example.com", password))
+	require.Equal(t, http.StatusOK, server.signIn(t, password))
 
 	t.Run("links the account to the store", func(t *testing.T) {
 		assert.Contains(t, server.getBody(t, "/me"), `"code":"PNQ01"`)

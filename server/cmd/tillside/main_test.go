@@ -71,13 +71,13 @@ func writeTemporaryFile(t *testing.T, name string, content []byte) string {
 
 func TestUsageErrorsNameTheCause(t *testing.T) {
 	expectedErrors := map[string]string{
-		"staff delete":                   `unknown command "delete"`,
-		"store create --code BLR01":      `required flag(s) "city", "name" not set`,
-		"staff create --password secret": "see `tillside staff create --help`",
-		"product import":                 "expected the path of one CSV or XLSX file",
-		"migrate":                        `"DATABASE_URL" is not set`,
-		"serve":                          `"JWT_SECRET" is not set`,
-		"worker":                         `"REDIS_URL" is not set`,
+		"staff delete":              `unknown command "delete"`,
+		"store create --code BLR01": `required flag(s) "city", "name" not set`,
+		"staff create --city Pune":  "see `tillside staff create --help`",
+		"product import":            "expected the path of one CSV or XLSX file",
+		"migrate":                   `"DATABASE_URL" is not set`,
+		"serve":                     `"JWT_SECRET" is not set`,
+		"worker":                    `"REDIS_URL" is not set`,
 
 		"staff update --email ravi@example.com":                "at least one of the flags",
 		"staff update --email ravi@example.com --active false": "write --active=true or --active=false",

@@ -78,7 +78,7 @@ func TestShutdownClosesWebSocketsAsGoingAway(t *testing.T) {
 	tillside := createInstallationWithStaff(t, password)
 	tillside.environment["METRICS_ADDRESS"] = "127.0.0.1:0"
 	server := tillside.startServer(t)
-	server.signIn(t, staffEmail, password)
+	server.signIn(t, password)
 	connection, _, err := websocket.Dial(t.Context(), server.apiURL+"/events", nil) //nolint:bodyclose // Dial closes the body.
 	require.NoError(t, err)
 	require.NoError(t, wsjson.Write(t.Context(), connection, map[string]string{"access_token": server.accessToken}))

@@ -11,14 +11,14 @@ import (
 	"tillside/internal/database"
 )
 
-const passwordHelp = "On a terminal the command prompts for the password. Otherwise it reads the first line of standard input."
+const inputHelp = "On a terminal the command prompts for the password. Otherwise it reads the first line of standard input."
 
 func newStaffCreateCommand(environment config.Environment) *cobra.Command {
 	var member admin.NewStaff
 	command := &cobra.Command{
 		Use:     "create",
 		Short:   "Create an account in a store",
-		Long:    "Create an account in a store.\n\n" + passwordHelp,
+		Long:    "Create an account in a store.\n\n" + inputHelp,
 		Example: `  tillside staff create --email meera@example.com --name "Meera Iyer" --store BLR01 --role manager`,
 		Args:    cobra.NoArgs,
 		RunE: runWithDatabase(environment, func(command *cobra.Command, db *database.DB) error {
@@ -40,7 +40,7 @@ func newSetPasswordCommand(environment config.Environment) *cobra.Command {
 	command := &cobra.Command{
 		Use:     "set-password",
 		Short:   "Replace an account's password and revoke its sessions",
-		Long:    "Replace an account's password and revoke its sessions.\n\n" + passwordHelp,
+		Long:    "Replace an account's password and revoke its sessions.\n\n" + inputHelp,
 		Example: "  tillside staff set-password --email meera@example.com",
 		Args:    cobra.NoArgs,
 		RunE: runWithDatabase(environment, func(command *cobra.Command, db *database.DB) error {

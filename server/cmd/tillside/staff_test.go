@@ -137,7 +137,7 @@ func TestSetPasswordRevokesSessions(t *testing.T) {
 	password := rand.Text()
 	tillside := createInstallationWithStaff(t, password)
 	server := tillside.startServer(t)
-	require.Equal(t, http.StatusOK, server.signIn(t, staffEmail, password))
+	require.Equal(t, http.StatusOK, server.signIn(t, password))
 
 	tillside.mustRunCommand(t, setPasswordCommandLine, rand.Text())
 
@@ -149,11 +149,11 @@ func TestSetPasswordResetsTheLoginRateLimit(t *testing.T) {
 	tillside, newPassword := createInstallationWithStaff(t, rand.Text()), rand.Text()
 	server := tillside.startServer(t)
 	for range 10 {
-		server.signIn(t, staffEmail, newPassword)
+		server.signIn(t, newPassword)
 	}
-	require.Equal(t, http.StatusTooManyRequests, server.signIn(t, staffEmail, newPassword))
+	require.Equal(t, http.StatusTooManyRequests, server.signIn(t, newPassword))
 
 	tillside.mustRunCommand(t, setPasswordCommandLine, newPassword)
 
-	assert.Equal(t, http.StatusOK, server.signIn(t, staffEmail, newPassword))
+	assert.Equal(t, http.StatusOK, server.signIn(t, newPassword))
 }

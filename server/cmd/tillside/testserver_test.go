@@ -96,10 +96,10 @@ func (s *testServer) getBody(t *testing.T, path string) string {
 	return body
 }
 
-// signIn returns the response status, and keeps the access token for later requests.
-func (s *testServer) signIn(t *testing.T, email, password string) int {
+// signIn signs in as staffEmail and returns the status. It keeps the access token for later requests.
+func (s *testServer) signIn(t *testing.T, password string) int {
 	t.Helper()
-	credentials, err := json.Marshal(map[string]string{"email": email, "password": password})
+	credentials, err := json.Marshal(map[string]string{"email": staffEmail, "password": password})
 	require.NoError(t, err)
 	status, body := s.sendRequest(t, http.MethodPost, s.apiURL+"/auth/login", credentials)
 	var tokens struct {

@@ -1,1 +1,32 @@
-export const notes = {} as const;
+export const notes = {
+  title: 'Notes',
+  empty: 'No notes yet. Add what you learn, with a photo or file if it helps.',
+  caseCreated: 'Case created',
+  statusChanged: 'Status: {{from}} → {{to}}',
+  assignedTo: 'Assigned to {{name}}',
+  assignedToYou: 'Assigned to you',
+  call: 'Called customer · {{outcome}}',
+  attachmentRemoved: 'Attachment removed',
+  input: 'Add a note',
+  camera: 'Camera',
+  chooseFile: 'Choose file',
+  send: 'Send note',
+  removeFile: 'Remove {{fileName}}',
+  tooLong_one: 'A note can have up to 2,000 characters. Remove {{count}} character.',
+  tooLong_other: 'A note can have up to 2,000 characters. Remove {{count}} characters.',
+  tooManyFiles: 'A note can have up to 5 files.',
+  attachFailed: 'Couldn’t attach that file. Please try again.',
+  fileRefusal: {
+    empty: '{{fileName}} is empty, so it wasn’t attached.',
+    too_large: '{{fileName}} is larger than 10 MB, so it wasn’t attached.',
+    too_many: '{{fileName}} wasn’t attached. A note can have up to 5 files.',
+    not_stored: '{{fileName}} couldn’t be saved on this phone. Free up some space and try again.',
+  },
+  filesRefusal: {
+    empty: '{{fileCount}} files are empty, so they weren’t attached.',
+    too_large: '{{fileCount}} files are larger than 10 MB, so they weren’t attached.',
+    too_many: '{{fileCount}} files weren’t attached. A note can have up to 5 files.',
+    not_stored:
+      '{{fileCount}} files couldn’t be saved on this phone. Free up some space and try again.',
+  },
+} as const;

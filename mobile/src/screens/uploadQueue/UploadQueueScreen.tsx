@@ -1,3 +1,49 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { QueuedNoteCard } from './QueuedNoteCard';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { useQueuedNotes } from '../../hooks/useQueuedNotes';
+import type { QueuedNote } from '../../services/uploads/queuedNote';
+import { space } from '../../theme';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { NoteSheetProvider } from '../notes/sheets/NoteSheetProvider';
+
+const renderNote: ListRenderItem<QueuedNote> = ({ item }) => <QueuedNoteCard queuedNote={item} />;
+const getNoteKey = (note: QueuedNote) => note.idempotencyKey;
+
 export function UploadQueueScreen() {
-  return null;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const queuedNotes = useQueuedNotes();
+  return (
+    <Screen>
+      <StackHeader title={t('uploads.title')} />
+      <OfflineBanner message={t('uploads.offline')} />
+      <NoteSheetProvider>
+        {queuedNotes.length === 0 ? (
+          <EmptyState
+            icon="cloud-done"
+            tone="secondary"
+            title={t('uploads.emptyTitle')}
+            message={t('uploads.emptyMessage')}
+          />
+        ) : (
+          <FlashList
+            data={queuedNotes}
+            renderItem={renderNote}
+            keyExtractor={getNoteKey}
+            contentContainerStyle={{
+              paddingHorizontal: space.lg,
+              paddingTop: space.md,
+              paddingBottom: insets.bottom,
+            }}
+          />
+        )}
+      </NoteSheetProvider>
+    </Screen>
+  );
 }

@@ -1,0 +1,24 @@
+import { useApp } from './useApp';
+import { useSession } from './useSession';
+import type { StoredFile } from '../domain/localFile';
+import type { Attachment } from '../domain/models';
+import type { ProgressListener } from '../services/api/CrmApi';
+
+export type FileSource = { attachment: Attachment } | { file: StoredFile };
+
+/** Returns a function that hands a file to the system. It downloads an attachment first. */
+export function useFileSharing() {
+  const { fileStorage, sharing } = useApp().device;
+  const { api } = useSession();
+  return async function shareFile(
+    source: FileSource,
+    onProgress: ProgressListener = () => undefined,
+  ) {
+    if ('attachment' in source) {
+      await sharing.shareFile(await api.downloadAttachment(source.attachment, onProgress));
+      return;
+    }
+    const { relativePath, name, mime, sizeBytes } = source.file;
+    await sharing.shareFile({ uri: fileStorage.resolveUri(relativePath), name, mime, sizeBytes });
+  };
+}

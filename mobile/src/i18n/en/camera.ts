@@ -33,6 +33,7 @@ export const camera = {
   viewer: {
     share: 'Share',
     shareFailed: 'Couldn’t share this image',
+    alreadySent: 'It has just been sent. Open it again from the note to share it.',
     shareOffline: 'Reconnect to share',
     loadFailed: 'Couldn’t show this image',
     loadFailedMessage: 'Try again, or share it to open it in another app.',

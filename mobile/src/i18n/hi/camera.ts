@@ -35,6 +35,7 @@ export const camera: Translation<typeof source> = {
   viewer: {
     share: 'शेयर करें',
     shareFailed: 'यह फ़ोटो शेयर नहीं हो सकी',
+    alreadySent: 'यह अभी भेजी जा चुकी है। शेयर करने के लिए इसे नोट से दोबारा खोलें।',
     shareOffline: 'नेटवर्क आने पर शेयर करें',
     loadFailed: 'यह फ़ोटो नहीं खुल सकी',
     loadFailedMessage: 'फिर कोशिश करें, या इसे शेयर करके किसी और ऐप में खोलें।',

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +13,8 @@ import { ColorSchemeContext, sizes, space } from '../../theme';
 /** The root of a camera or image screen, which is dark in both appearances. */
 export function MediaScreen({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  // The note input on the screen beneath may still have the focus.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <ColorSchemeContext value="dark">
       {isFocused && <StatusBar style="light" />}

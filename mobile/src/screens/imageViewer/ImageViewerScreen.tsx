@@ -1,37 +1,18 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImageUnavailable } from './ImageUnavailable';
+import { ShareImageButton } from './ShareImageButton';
 import { ZoomableImage } from './ZoomableImage';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import type { LocalFile, StoredFile } from '../../domain/localFile';
+import type { StoredFile } from '../../domain/localFile';
 import type { Attachment } from '../../domain/models';
-import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useAttachmentImage } from '../../hooks/useAttachmentImage';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { describeError } from '../common/describeError';
 import { MediaFooter, MediaHeader, MediaScreen } from '../common/MediaScreen';
 
 export function ImageViewerScreen({ route: { params } }: ScreenProps<'ImageViewer'>) {
-  const { t } = useTranslation();
-  const { fileStorage, sharing } = useApp().device;
-  const { api } = useSession();
-  const isOnline = useIsOnline();
   const isUploaded = 'attachment' in params;
-
-  async function obtainLocalFile(): Promise<LocalFile> {
-    if ('attachment' in params) return api.downloadAttachment(params.attachment, () => undefined);
-    const { relativePath, ...file } = params.file;
-    return { ...file, uri: fileStorage.resolveUri(relativePath) };
-  }
-
-  const share = useAction(async () => sharing.shareFile(await obtainLocalFile()));
-  const needsConnection = isUploaded && !isOnline;
-
   return (
     <MediaScreen>
       <MediaHeader title={isUploaded ? params.attachment.file_name : params.file.name} />
@@ -41,21 +22,7 @@ export function ImageViewerScreen({ route: { params } }: ScreenProps<'ImageViewe
         <StoredImage file={params.file} />
       )}
       <MediaFooter>
-        {share.error !== undefined && (
-          <Notice
-            tone="error"
-            title={t('camera.viewer.shareFailed')}
-            message={describeError(t, share.error)}
-          />
-        )}
-        <Button
-          variant="tonal"
-          icon={needsConnection ? 'cloud-off' : 'share'}
-          label={t(needsConnection ? 'camera.viewer.shareOffline' : 'camera.viewer.share')}
-          isBusy={share.isRunning}
-          disabled={needsConnection}
-          onPress={share.start}
-        />
+        <ShareImageButton source={params} />
       </MediaFooter>
     </MediaScreen>
   );

@@ -82,8 +82,13 @@ func classifyFailure(err error) *apperror.Error {
 	}
 }
 
-func (s *server) refuseRequests(err error) http.HandlerFunc {
-	return func(w http.ResponseWriter, r *http.Request) { s.writeError(w, r, err) }
+func (s *server) writeMethodError(w http.ResponseWriter, r *http.Request, routes chi.Routes) {
+	for _, method := range apiMethods {
+		if routes.Match(chi.NewRouteContext(), method, r.URL.Path) {
+			w.Header().Add("Allow", method)
+		}
+	}
+	s.writeError(w, r, apperror.New(apperror.MethodNotAllowed, "the path does not support method %.20s", r.Method))
 }
 
 // writeParameterError handles a path id that is not a UUID, and a parameter that is repeated.

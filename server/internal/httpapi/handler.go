@@ -11,7 +11,6 @@ import (
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/klauspost/compress/gzhttp"
 
-	"tillside/internal/apperror"
 	"tillside/internal/attachment"
 	"tillside/internal/auth"
 	"tillside/internal/cases"
@@ -83,8 +82,8 @@ func NewHandler(options Options) (http.Handler, error) {
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 	)
-	router.NotFound(s.refuseRequests(errRouteNotFound))
-	router.MethodNotAllowed(s.refuseRequests(apperror.New(apperror.MethodNotAllowed, "the path does not support this method")))
+	router.NotFound(func(w http.ResponseWriter, r *http.Request) { s.writeError(w, r, errRouteNotFound) })
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) { s.writeMethodError(w, r, router) })
 	router.Get("/events", s.streamEvents)
 
 	// Inline middleware runs after routing and before the generated code parses any parameter.

@@ -22,6 +22,8 @@ const (
 	preflightMaxAgeSeconds = 7200
 )
 
+var apiMethods = []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPatch, http.MethodDelete}
+
 func getRoutePattern(r *http.Request) string {
 	return chi.RouteContext(r.Context()).RoutePattern()
 }
@@ -66,7 +68,7 @@ func allowOrigins(origins []string) func(http.Handler) http.Handler {
 	}
 	return cors.Handler(cors.Options{
 		AllowedOrigins: origins,
-		AllowedMethods: []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPatch, http.MethodDelete},
+		AllowedMethods: apiMethods,
 		AllowedHeaders: []string{"*"},
 		ExposedHeaders: []string{"Content-Disposition", "Retry-After"},
 		MaxAge:         preflightMaxAgeSeconds,

@@ -15,7 +15,7 @@ type Code string
 // The values of the ErrorCode schema in the OpenAPI file.
 const (
 	MalformedRequest     Code = "malformed_request"
-	InvalidCredentials   Code = "invalid_credentials"
+	InvalidCredentials   Code = "invalid_credentials" //nolint:gosec // An error code, not a credential.
 	InvalidToken         Code = "invalid_token"
 	NoStore              Code = "no_store"
 	Forbidden            Code = "forbidden"

@@ -33,8 +33,7 @@ func IsConstraintViolation(err error, constraintName string) bool {
 // IsUnavailable reports whether the database was unreachable, overloaded or too slow, so that the
 // same query can succeed later.
 func IsUnavailable(err error) bool {
-	var connectError *pgconn.ConnectError
-	if errors.As(err, &connectError) {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
@@ -45,8 +44,8 @@ func IsUnavailable(err error) bool {
 			pgError.Code == pgerrcode.LockNotAvailable ||
 			pgError.Code == pgerrcode.ReadOnlySQLTransaction
 	}
-	var networkError *net.OpError
-	return errors.As(err, &networkError) ||
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isNetworkError ||
 		errors.Is(err, context.DeadlineExceeded) ||
 		errors.Is(err, io.EOF) ||
 		errors.Is(err, io.ErrUnexpectedEOF) ||

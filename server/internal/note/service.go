@@ -31,7 +31,9 @@ func NewService(db *database.DB, events *event.Publisher) *Service {
 }
 
 // List returns a case's notes, newest first.
-func (s *Service) List(ctx context.Context, actor auth.Actor, caseID uuid.UUID, cursorField validation.Field[string]) (Page, error) {
+func (s *Service) List(
+	ctx context.Context, actor auth.Actor, caseID uuid.UUID, cursorField validation.Field[string],
+) (Page, error) {
 	var validator validation.Validator
 	cursor := pagination.ReadCursor(&validator, cursorField)
 	if err := validator.Err(); err != nil {

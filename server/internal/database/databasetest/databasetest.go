@@ -25,7 +25,7 @@ const (
 )
 
 // New returns a migrated database that is dropped when the test ends.
-func New(t testing.TB) *database.DB {
+func New(t *testing.T) *database.DB {
 	t.Helper()
 	db := Open(t, CreateEmpty(t))
 	require.NoError(t, db.Migrate(t.Context()))
@@ -33,7 +33,7 @@ func New(t testing.TB) *database.DB {
 }
 
 // Open returns a pool that is closed when the test ends.
-func Open(t testing.TB, databaseURL string) *database.DB {
+func Open(t *testing.T, databaseURL string) *database.DB {
 	t.Helper()
 	db, err := database.Open(t.Context(), databaseURL, database.Options{MaxConnections: maxConnections})
 	require.NoError(t, err)
@@ -48,7 +48,7 @@ func GetURL(db *database.DB) string {
 
 // CreateEmpty returns the URL of a database with no schema that is dropped when the test ends.
 // clauses are appended to CREATE DATABASE.
-func CreateEmpty(t testing.TB, clauses ...string) string {
+func CreateEmpty(t *testing.T, clauses ...string) string {
 	t.Helper()
 	databaseURL, drop, err := Create(t.Context(), clauses...)
 	require.NoError(t, err)

@@ -14,6 +14,13 @@ export interface StaffAccount extends Login {
   profile: Profile;
 }
 
+interface StaffFields {
+  store: Store;
+  displayName: string;
+  role: Role;
+  isActive?: boolean;
+}
+
 /** The minimum, which keeps sign-in fast in tests. */
 const bcryptCost = 4;
 
@@ -66,14 +73,14 @@ export async function insertAccount(runSql: RunSql, { email, password }: Login):
 export async function insertStaff(
   runSql: RunSql,
   login: Login,
-  { store, displayName, role }: { store: Store; displayName: string; role: Role },
+  { store, displayName, role, isActive = true }: StaffFields,
 ): Promise<StaffAccount> {
   const row = await insertRow(runSql, 'staff_profiles', {
     id: await insertAccount(runSql, login),
     store_id: store.id,
     display_name: displayName,
     role,
-    active: true,
+    active: isActive,
   });
   return { ...login, profile: { ...row, email: login.email, store } };
 }

@@ -8,12 +8,10 @@ const runProgram = promisify(execFile);
 
 const serverDirectory = path.resolve(__dirname, '../../server');
 
-export type ServerSettings = Record<string, string>;
-
 export interface ServerProcess {
   url: string;
-  /** Settles when the process has ended, for any reason. */
-  exited: Promise<unknown>;
+  /** Resolves when the process has ended, with 1 if a signal killed it. */
+  exitCode: Promise<number>;
   stopServer(): Promise<void>;
 }
 
@@ -31,13 +29,13 @@ export async function migrateDatabase(binaryPath: string, databaseUrl: string): 
 /** Runs `tillside serve`, and resolves when it accepts connections. */
 export async function startServer(
   binaryPath: string,
-  settings: ServerSettings,
+  settings: Record<string, string>,
 ): Promise<ServerProcess> {
   const child = spawn(binaryPath, ['serve'], {
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exitCode = once(child, 'exit').then(() => child.exitCode ?? 1);
 
   const address = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
@@ -45,18 +43,15 @@ export async function startServer(
       if (entry.msg === 'listening') resolve(entry.address);
       if (entry.level === 'ERROR') process.stderr.write(`${line}\n`);
     });
-    exited.then(
-      () => reject(new Error(`tillside serve exited with status ${child.exitCode}`)),
-      reject,
-    );
+    exitCode.then((code) => reject(new Error(`tillside serve exited with status ${code}`)), reject);
   });
 
   return {
     url: `http://${address}`,
-    exited,
+    exitCode,
     async stopServer() {
       child.kill();
-      await exited;
+      await exitCode;
     },
   };
 }

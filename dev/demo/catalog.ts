@@ -1,0 +1,28 @@
+export const catalog = [
+  { sku: 'MIX750', ean: '8901234567890', name: 'Mixer grinder 750 W', mrp: '3499.00' },
+  { sku: 'COOK5L', ean: '8901234500019', name: 'Pressure cooker 5 L', mrp: '2190.00' },
+  { sku: 'TAWA28', ean: '8901234500026', name: 'Non-stick dosa tawa 28 cm', mrp: '1149.00' },
+  { sku: 'KET15', ean: '8901234500033', name: 'Electric kettle 1.5 L', mrp: '1299.00' },
+  { sku: 'IND2000', ean: '8901234500040', name: 'Induction cooktop 2000 W', mrp: '2899.00' },
+  { sku: 'RO7L', ean: '8901234500057', name: 'RO water purifier 7 L', mrp: '13990.00' },
+  { sku: 'FRG260', ean: '8901234500064', name: 'Frost-free refrigerator 260 L', mrp: '27490.00' },
+  { sku: 'WM7KG', ean: '8901234500071', name: 'Front-load washing machine 7 kg', mrp: '31990.00' },
+  { sku: 'TV55OLED', ean: '8901234500088', name: '55-inch OLED television', mrp: '123499.00' },
+  { sku: 'AC15T', ean: '8901234500095', name: 'Inverter split AC 1.5 ton', mrp: '38990.00' },
+  { sku: 'FAN1200', ean: '8901234500101', name: 'Ceiling fan 1200 mm', mrp: '2749.00' },
+  { sku: 'GEY15', ean: '8901234500118', name: 'Storage geyser 15 L', mrp: '8450.00' },
+  { sku: 'KURTAM', ean: '8901234500125', name: 'Cotton kurta, indigo, M', mrp: '1299.00' },
+  { sku: 'SAREE01', ean: '8901234500132', name: 'Mysore silk saree, maroon', mrp: '8999.00' },
+  { sku: 'SHOE9', ean: '8901234500149', name: 'Running shoes, UK 9', mrp: '2999.00' },
+  { sku: 'BEDK', ean: '8901234500156', name: 'King bedsheet with 2 pillow covers', mrp: '1599.00' },
+  { sku: 'DESK120', ean: '8901234500163', name: 'Study table 120 cm', mrp: '7499.00' },
+  { sku: 'TROL68', ean: '8901234500170', name: 'Trolley bag 68 cm', mrp: '4799.00' },
+  { sku: 'RICE5', ean: '8901234500187', name: 'Basmati rice 5 kg', mrp: '749.00' },
+  { sku: 'GHEE1', ean: '8901234500194', name: 'Cow ghee 1 L', mrp: '689.50' },
+  { sku: 'DINNER24', ean: '8901234500200', name: 'Steel dinner set, 24 pieces', mrp: '2450.00' },
+  { sku: 'CHAI250', ean: '89012352', name: 'Masala chai 250 g', mrp: '165.00' },
+  { sku: 'BUDS01', ean: '041234567891', name: 'Wireless earbuds', mrp: '1999.00' },
+  { sku: 'HAMPER1', ean: null, name: 'Dry fruit gift hamper', mrp: '1850.00' },
+] as const;
+
+export type CatalogSku = (typeof catalog)[number]['sku'];

@@ -11,6 +11,7 @@ export async function setDisplay(page: Page, display: Display): Promise<void> {
   await page.setViewportSize(display.viewport);
   // The safe-area provider measures its frame only when the insets change, so they come last.
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: display.safeAreaInsets });
+  await waitForStableLayout(page);
 }
 
 export async function setSystemLanguage(page: Page, language: 'en' | 'hi'): Promise<void> {
@@ -18,10 +19,12 @@ export async function setSystemLanguage(page: Page, language: 'en' | 'hi'): Prom
     Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
     window.dispatchEvent(new Event('languagechange'));
   }, `${language}-IN`);
+  // react-native-web can miss a colour scheme change that arrives during this render.
+  await waitForStableLayout(page);
 }
 
 /** Waits until the markup stays the same for several frames, with no finite animation running. */
-export async function waitForStableLayout(page: Page): Promise<void> {
+async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     const requiredFrameCount = 6;
     const isTransition = (animation: Animation) =>

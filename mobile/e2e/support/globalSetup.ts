@@ -1,23 +1,17 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import sirv from 'sirv';
 
+import { exportApp } from '../../../dev/scripts/expoCli';
 import { buildServer } from '../../../dev/server/serverProcess';
 
-const runProgram = promisify(execFile);
-
 async function serveWebExport(outputDirectory: string): Promise<Server> {
-  await runProgram('npx', ['expo', 'export', '--platform=web', `--output-dir=${outputDirectory}`], {
-    cwd: path.resolve(__dirname, '../../../dev'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await exportApp('dev', ['--platform=web', `--output-dir=${outputDirectory}`]);
   const webServer = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');
   await once(webServer, 'listening');
   return webServer;

@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { regularDisplay, smallDisplay } from './displays';
-import { setColorScheme, setDisplay, setSystemLanguage, waitForStableLayout } from './emulation';
+import { setColorScheme, setDisplay, setSystemLanguage } from './emulation';
 import { findLayoutProblems } from './layoutProblems';
 import { systemClassName } from '../../../dev/browser/pageStyles';
 
@@ -35,7 +35,6 @@ export async function auditScreenState(page: Page, stateName: string): Promise<v
   }
   for (const display of displays) {
     await setDisplay(page, display);
-    await waitForStableLayout(page);
     const problems = await page.evaluate(findLayoutProblems, systemSelector);
     expect.soft(problems, `${stateName}: layout at width ${display.viewport.width}`).toEqual([]);
   }

@@ -21,6 +21,11 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual<typeof import('../fakes/FakeModal')>('../fakes/FakeModal').FakeModal,
+}));
+
 // The `jestSetup` of FlashList 2.0.2 replaces the list with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });

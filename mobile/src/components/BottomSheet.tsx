@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,6 +11,9 @@ import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+/** On iOS, `onModalHide` comes before the system has dismissed the modal. */
+const hiddenEventName = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -65,7 +68,7 @@ export function BottomSheet({
       useNativeDriverForBackdrop
       onBackButtonPress={onClose}
       onModalShow={() => onShown?.()}
-      onModalHide={() => onHidden?.()}
+      {...{ [hiddenEventName]: () => onHidden?.() }}
       style={styles.modal}
     >
       <KeyboardAvoidingView

@@ -6,3 +6,14 @@ export interface AppServices {
   server: CrmServer;
   device: DeviceServices;
 }
+
+export type SessionDevice = Pick<
+  DeviceServices,
+  'fileStorage' | 'keyValueStorage' | 'networkMonitor' | 'secureStorage'
+>;
+
+/** The services that a session needs. None of them has a user interface. */
+export interface SessionServices {
+  server: CrmServer;
+  device: SessionDevice;
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { Profile } from '../domain/models';
-import type { DeviceServices } from '../services/device/deviceServices';
+import type { SessionDevice } from '../services/AppServices';
 import { createSerialExecutor } from '../services/storage/serialExecutor';
 import { decodeValue, encodeValue, type StorageFormat } from '../services/storage/storageFormat';
 
@@ -51,7 +51,7 @@ const sessionFormat: StorageFormat<StoredSession> = {
 export function createSessionStorage({
   keyValueStorage,
   secureStorage,
-}: DeviceServices): SessionStorage {
+}: SessionDevice): SessionStorage {
   const executeWrite = createSerialExecutor();
   return {
     async loadSession() {

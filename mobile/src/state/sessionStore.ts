@@ -9,7 +9,7 @@ import {
 } from './userSession';
 import type { LoginRequest } from '../domain/models';
 import { revokeSessionWhenOnline } from '../services/api/revokeSession';
-import type { AppServices } from '../services/AppServices';
+import type { SessionServices } from '../services/AppServices';
 import type { ReadonlyStore } from '../services/storage/recordStore';
 
 export type RejectionCode = 'invalid_token' | 'no_store';
@@ -29,7 +29,7 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
   closeSession(): void;
 }
 
-export function createSessionStore(services: AppServices): SessionStore {
+export function createSessionStore(services: SessionServices): SessionStore {
   const { server, device } = services;
   const sessionStorage = createSessionStorage(device);
   const { setState, ...store } = createStore<SessionState>(() => ({ status: 'restoring' }));

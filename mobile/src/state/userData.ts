@@ -6,12 +6,12 @@ import { openNoteDraftStore, openResolutionDraftStore, removeQueuedDrafts } from
 import { openStartedCallStore } from './startedCall';
 import type { CrmApi } from '../services/api/CrmApi';
 import { cacheCreatedNote, replaceCachedAttachment } from '../services/cache/cacheUpdates';
-import type { DeviceServices } from '../services/device/deviceServices';
+import type { SessionDevice } from '../services/AppServices';
 import { openUploadQueue } from '../services/uploads/uploadQueue';
 
 interface UserDataOptions {
   api: CrmApi;
-  device: DeviceServices;
+  device: SessionDevice;
   queryClient: QueryClient;
   userId: string;
   signal: AbortSignal;

@@ -5,14 +5,13 @@ import type { SessionStorage, StoredSession } from './sessionStorage';
 import { openUserData, type UserData } from './userData';
 import type { Profile } from '../domain/models';
 import type { CrmApi, SessionCredentials } from '../services/api/CrmApi';
-import type { AppServices } from '../services/AppServices';
+import type { SessionDevice, SessionServices } from '../services/AppServices';
 import {
   persistQueryCache,
   removeQueryCache,
   restoreQueryCache,
 } from '../services/cache/cachePersistence';
 import { createQueryClient } from '../services/cache/queryClient';
-import type { DeviceServices } from '../services/device/deviceServices';
 import type { ReadonlyStore } from '../services/storage/recordStore';
 
 /** Everything that belongs to one sign-in. The next sign-in shares no object with it. */
@@ -36,7 +35,7 @@ export interface UserSessionOptions extends StoredSession {
 }
 
 /** Removes everything that came from the server, as far as the phone allows. */
-export async function removeServerData(device: DeviceServices): Promise<void> {
+export async function removeServerData(device: SessionDevice): Promise<void> {
   await Promise.allSettled([
     removeQueryCache(device.keyValueStorage),
     device.fileStorage.clearCaches(),
@@ -44,7 +43,7 @@ export async function removeServerData(device: DeviceServices): Promise<void> {
 }
 
 export async function openUserSession(
-  { server, device }: AppServices,
+  { server, device }: SessionServices,
   sessionStorage: SessionStorage,
   options: UserSessionOptions,
 ): Promise<UserSession> {

@@ -1,8 +1,11 @@
 import { buildAuthorizationHeader, type Authorizer } from './authorizer';
 import type { CrmApi, ProgressListener } from './CrmApi';
 import { decodeResponse } from './httpResponse';
-import { runWithTimeout } from './runWithTimeout';
+import { requestTimeoutMs, runWithTimeout } from './runWithTimeout';
 import type { FileTransfer, TransferRequest } from '../device/fileTransfer';
+
+/** Upload progress ends when the last bytes enter the socket's buffer, long before they arrive. */
+const sendBufferTimeoutMs = 60_000;
 
 export type AttachmentTransfers = Pick<
   CrmApi,
@@ -40,7 +43,7 @@ export function createAttachmentTransfers({
         headers: buildAuthorizationHeader(accessToken),
         signal,
         onProgress(fraction) {
-          restartTimeout();
+          restartTimeout(fraction < 1 ? requestTimeoutMs : sendBufferTimeoutMs);
           onProgress(fraction);
         },
       }),

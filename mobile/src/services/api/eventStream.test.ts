@@ -81,3 +81,12 @@ test('the end of the session closes the connection for good', async () => {
 
   expect(sockets.map((socket) => socket.close.mock.calls.length)).toEqual([1]);
 });
+
+test('a handshake that completes after the session has ended sends no token', async () => {
+  const { sockets, session } = await openTestStream();
+
+  session.abort();
+  sockets[0]?.onopen?.();
+
+  expect(sockets[0]?.send).not.toHaveBeenCalled();
+});

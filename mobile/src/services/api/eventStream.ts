@@ -39,6 +39,8 @@ export function openEventStream({
         clearTimeout(heartbeatTimer);
         socket.onmessage = null;
         socket.onclose = null;
+        // Android ignores a close during the handshake.
+        socket.onopen = () => socket.close();
         socket.close();
         resolve();
       }

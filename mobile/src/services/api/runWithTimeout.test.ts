@@ -26,7 +26,7 @@ test.each([
 test('a transfer that keeps making progress outlasts the timeout', async () => {
   const transfer = runWithTimeout(undefined, async (signal, restartTimeout) => {
     await waitUnlessAborted(signal, 14_000);
-    restartTimeout();
+    restartTimeout(15_000);
     return waitUnlessAborted(signal, 14_000);
   });
 

@@ -2,7 +2,10 @@ import { CrmError } from './CrmError';
 
 export const requestTimeoutMs = 15_000;
 
-type Transfer<Result> = (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>;
+type Transfer<Result> = (
+  signal: AbortSignal,
+  restartTimeout: (timeoutMs: number) => void,
+) => Promise<Result>;
 
 /**
  * Runs `transfer`, and aborts it after `requestTimeoutMs` or when `sessionSignal` aborts. It
@@ -16,16 +19,16 @@ export async function runWithTimeout<Result>(
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
   let timer = setTimeout(abortTransfer, requestTimeoutMs);
-  const restartTimeout = () => {
+  const restartTimeout = (timeoutMs: number) => {
     clearTimeout(timer);
-    timer = setTimeout(abortTransfer, requestTimeoutMs);
+    timer = setTimeout(abortTransfer, timeoutMs);
   };
   sessionSignal?.addEventListener('abort', abortTransfer);
   try {
     return await transfer(controller.signal, restartTimeout);
   } catch (error) {
     throw controller.signal.aborted
-      ? new CrmError('timeout', `request made no progress for ${requestTimeoutMs} ms`)
+      ? new CrmError('timeout', `request made no progress for at least ${requestTimeoutMs} ms`)
       : new CrmError('network', `request failed: ${String(error)}`);
   } finally {
     clearTimeout(timer);

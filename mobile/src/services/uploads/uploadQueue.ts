@@ -6,8 +6,8 @@ import type { StoredFile } from '../../domain/localFile';
 import type { CrmApi } from '../api/CrmApi';
 import type { ReadonlyStore } from '../storage/recordStore';
 
-/** Two, so that one stalled file does not stop the others and a weak link is not split further. */
-const maxConcurrentUploads = 2;
+/** Applies to notes and to files separately. With two, one stalled request stops no other. */
+const maxConcurrentTasks = 2;
 
 type NoteInput = Pick<
   QueuedNote,
@@ -52,27 +52,36 @@ export async function openUploadQueue({
   const runner = createTaskRunner(signal, startTasks);
   let isOnline = false;
 
-  function countRunningUploads(notes: QueuedNote[]): number {
+  function hasCapacity(taskIds: string[]): boolean {
     const statuses = runner.statuses.getState();
-    return notes
-      .flatMap((note) => note.files)
-      .filter((file) => statuses[file.relativePath]?.state === 'running').length;
+    return taskIds.filter((id) => statuses[id]?.state === 'running').length < maxConcurrentTasks;
   }
 
-  function startTasks() {
-    if (!isOnline || signal.aborted) return;
-    const notes = sortQueuedNotes(records.store.getState());
+  function startNoteTasks(notes: QueuedNote[]) {
+    const taskIds = notes.map((note) => note.idempotencyKey);
     for (const note of selectNotesToSend(notes)) {
+      if (!hasCapacity(taskIds)) return;
       runner.startTask(note.idempotencyKey, () => sender.sendNote(note));
     }
-    for (const note of notes.filter(({ noteId }) => noteId !== undefined)) {
+  }
+
+  function startFileTasks(createdNotes: QueuedNote[]) {
+    const taskIds = createdNotes.flatMap((note) => note.files.map((file) => file.relativePath));
+    for (const note of createdNotes) {
       for (const file of note.files.filter(isFileSendable)) {
-        if (countRunningUploads(notes) >= maxConcurrentUploads) return;
+        if (!hasCapacity(taskIds)) return;
         runner.startTask(file.relativePath, (reportProgress) =>
           sender.sendFile(note, file, reportProgress),
         );
       }
     }
+  }
+
+  function startTasks() {
+    if (!isOnline || signal.aborted) return;
+    const notes = sortQueuedNotes(records.store.getState());
+    startNoteTasks(notes);
+    startFileTasks(notes.filter(({ noteId }) => noteId !== undefined));
   }
 
   async function applyUserChange(

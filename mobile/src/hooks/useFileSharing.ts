@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useApp } from './useApp';
 import { useSession } from './useSession';
 import type { StoredFile } from '../domain/localFile';
@@ -9,13 +11,16 @@ export type FileSource = { attachment: Attachment } | { file: StoredFile };
 /** Returns a function that hands a file to the system. It downloads an attachment first. */
 export function useFileSharing() {
   const { fileStorage, sharing } = useApp().device;
+  const navigation = useNavigation();
   const { api } = useSession();
   return async function shareFile(
     source: FileSource,
     onProgress: ProgressListener = () => undefined,
   ) {
     if ('attachment' in source) {
-      await sharing.shareFile(await api.downloadAttachment(source.attachment, onProgress));
+      const file = await api.downloadAttachment(source.attachment, onProgress);
+      // The user may have left during a slow download.
+      if (navigation.isFocused()) await sharing.shareFile(file);
       return;
     }
     const { relativePath, name, mime, sizeBytes } = source.file;

@@ -45,7 +45,7 @@ type Service struct {
 	db        *database.DB
 	jwtSecret []byte
 	now       func() time.Time
-	// bcryptSlots leaves processors free for other requests when many people sign in at once.
+	// bcryptSlots leaves a processor free for other requests when many people sign in at once.
 	bcryptSlots *semaphore.Weighted
 	// dummyHash is compared for an unknown email, which then takes as long as a wrong password.
 	dummyHash string
@@ -61,7 +61,7 @@ func NewService(db *database.DB, jwtSecret []byte, now func() time.Time) (*Servi
 		return nil, err
 	}
 	// An attempt counts as failed while it holds a slot, so the slots stay below the login limit.
-	slotCount := min(max(1, runtime.GOMAXPROCS(0)/2), maxFailuresPerClient/2)
+	slotCount := min(max(1, runtime.GOMAXPROCS(0)-1), maxFailuresPerClient/2)
 	return &Service{
 		db:          db,
 		jwtSecret:   jwtSecret,

@@ -80,7 +80,7 @@ func (s *server) serveUpload(ctx context.Context, next http.Handler, w http.Resp
 	// A phone reads the response only after it has sent the whole body. Closing the connection
 	// early would turn a refusal, such as an expired token, into a network error.
 	_, _ = io.Copy(io.Discard, r.Body)
-	_ = connection.SetWriteDeadline(time.Now().Add(s.options.ProgressTimeout))
+	_ = connection.SetWriteDeadline(time.Now().Add(requestTimeout))
 }
 
 // requestBody distinguishes transport errors from the errors of a malformed body.

@@ -7,8 +7,10 @@ import (
 	"io"
 	"net"
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
+	"testing/iotest"
 	"time"
 
 	"github.com/stretchr/testify/assert"
@@ -95,6 +97,32 @@ func TestStalledUploadTimesOutAndStoresNothing(t *testing.T) {
 
 	assert.Equal(t, http.StatusServiceUnavailable, readStatus(t, agent.writeUpload(declared, 10_000)))
 	assert.Empty(t, agent.server.listStoredFiles())
+}
+
+type deadlineRecorder struct {
+	*httptest.ResponseRecorder
+
+	readDeadlines []time.Time
+}
+
+func (r *deadlineRecorder) SetReadDeadline(deadline time.Time) error {
+	r.readDeadlines = append(r.readDeadlines, deadline)
+	return nil
+}
+
+func TestUploadProgressRenewsReadDeadline(t *testing.T) {
+	t.Parallel()
+	agent := signInAgent(t)
+	path := formatUploadPath(agent.declareFile(agent.createCase().ID, "bill.txt", 4))
+	body, contentType := encodeMultipart(t, "file", "bill.txt", []byte("bill"))
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, path, iotest.OneByteReader(bytes.NewReader(body)))
+	request.Header = agent.withHeader("Content-Type", contentType).header
+	recorder := &deadlineRecorder{ResponseRecorder: httptest.NewRecorder()}
+
+	agent.server.Config.Handler.ServeHTTP(recorder, request)
+
+	require.GreaterOrEqual(t, len(recorder.readDeadlines), len(body))
+	assert.Greater(t, recorder.readDeadlines[len(body)-1], recorder.readDeadlines[0])
 }
 
 func TestUploadHoldsNoDatabaseConnection(t *testing.T) {

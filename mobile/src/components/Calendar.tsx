@@ -117,7 +117,8 @@ const useStyles = createStyleHook((colors) => ({
   calendar: { gap: space.xs, marginHorizontal: -10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  // Room for six weeks keeps the month buttons still in a bottom sheet.
+  grid: { minHeight: 6 * sizes.touchTarget, paddingLeft: 0, paddingRight: 0 },
   day: {
     width: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -55,7 +55,7 @@ export function StackHeader({ title, dismissal = 'back', children }: StackHeader
         accessibleName={t(`common.${dismissal}`)}
         onPress={() => navigation.goBack()}
       />
-      <Text role="heading" variant="subheading" numberOfLines={1} style={styles.titles}>
+      <Text role="heading" variant="subheading" numberOfLines={1} style={styles.stackTitle}>
         {title}
       </Text>
       {children}
@@ -74,4 +74,5 @@ const useStyles = createStyleHook((colors) => ({
   tabHeader: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
   stackHeader: { gap: space.xs, paddingHorizontal: 6, paddingBottom: space.xs },
   titles: { flex: 1 },
+  stackTitle: { flex: 1, marginRight: space.sm },
 }));

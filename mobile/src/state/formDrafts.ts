@@ -13,6 +13,8 @@ export interface FormDraft<Values> {
   changes: Partial<Values>;
   /** The `updated_at` that an edit started from. */
   updatedAt?: string;
+  /** Set when the changes were typed in a creation form whose request had already succeeded. */
+  isFromCreationForm?: boolean;
 }
 
 /** Drafts keyed by their idempotency key. */
@@ -22,6 +24,7 @@ const draftSchema = z.object({
   idempotencyKey: z.string(),
   scopes: z.array(z.string()),
   updatedAt: z.string().optional(),
+  isFromCreationForm: z.boolean().optional(),
 });
 
 // A draft holds text as typed, so these schemas have no length or format rules.

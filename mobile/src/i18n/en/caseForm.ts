@@ -11,6 +11,7 @@ export const caseForm = {
     selectPerson: 'Select {{name}}',
     change: 'Change',
     changeCustomer: 'Change customer',
+    keepCustomer: 'Keep the previous customer',
     notCached: 'The customer’s details will load when you reconnect.',
     openCases_one: 'This customer already has an open case',
     openCases_other: 'This customer already has open cases',

@@ -14,6 +14,7 @@ export const caseForm: Translation<typeof source> = {
     selectPerson: '{{name}} को चुनें',
     change: 'बदलें',
     changeCustomer: 'ग्राहक बदलें',
+    keepCustomer: 'पिछला ग्राहक ही रखें',
     notCached: 'ग्राहक की जानकारी नेटवर्क आने पर लोड होगी।',
     openCases_one: 'इस ग्राहक का एक केस पहले से खुला है',
     openCases_other: 'इस ग्राहक के केस पहले से खुले हैं',

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +16,7 @@ type CaseFormProps = ScreenProps<'CaseForm'>;
 export function CustomerField({ form }: { form: UseFormReturn<CaseFormValues> }) {
   const navigation = useNavigation<CaseFormProps['navigation']>();
   const routeCustomerId = useRoute<CaseFormProps['route']>().params.customerId;
+  const [previousCustomerId, setPreviousCustomerId] = useState<string>();
   const {
     field: { ref, value: customerId, onChange },
     fieldState,
@@ -35,8 +36,22 @@ export function CustomerField({ form }: { form: UseFormReturn<CaseFormValues> })
     if (routeCustomerId) consumeRouteCustomer(routeCustomerId);
   }, [routeCustomerId]);
 
-  if (customerId) return <SelectedCustomer customerId={customerId} onClear={() => onChange('')} />;
-  return <CustomerPicker ref={ref} isInvalid={fieldState.invalid} onSelect={selectCustomer} />;
+  function clearCustomer() {
+    setPreviousCustomerId(customerId);
+    onChange('');
+  }
+
+  if (customerId && !fieldState.invalid) {
+    return <SelectedCustomer customerId={customerId} onClear={clearCustomer} />;
+  }
+  return (
+    <CustomerPicker
+      ref={ref}
+      isInvalid={fieldState.invalid}
+      previousCustomerId={previousCustomerId}
+      onSelect={selectCustomer}
+    />
+  );
 }
 
 function SelectedCustomer({ customerId, onClear }: { customerId: string; onClear: () => void }) {

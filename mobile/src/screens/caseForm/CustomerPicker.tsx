@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -18,15 +19,29 @@ import { useMobileSearchInput } from '../common/useMobileSearchInput';
 
 interface CustomerPickerProps {
   ref: Ref<TextInput>;
-  /** True after the form was submitted with no customer. */
+  /** True after the form was submitted without a valid customer. */
   isInvalid: boolean;
+  /** The customer to return to if the user cancels the change. */
+  previousCustomerId: string | undefined;
   onSelect: (customerId: string) => void;
 }
 
-export function CustomerPicker({ ref, isInvalid, onSelect }: CustomerPickerProps) {
+export function CustomerPicker({
+  ref,
+  isInvalid,
+  previousCustomerId,
+  onSelect,
+}: CustomerPickerProps) {
   const { t } = useTranslation();
   const { mobile, fieldProps } = useMobileSearchInput();
   const requiredMessage = isInvalid ? t('caseForm.customer.required') : undefined;
+  const cancelButton = previousCustomerId !== undefined && (
+    <IconButton
+      icon="undo"
+      accessibleName={t('caseForm.customer.keepCustomer')}
+      onPress={() => onSelect(previousCustomerId)}
+    />
+  );
   return (
     <View style={styles.stack}>
       <MobileNumberField
@@ -35,6 +50,7 @@ export function CustomerPicker({ ref, isInvalid, onSelect }: CustomerPickerProps
         label={t('caseForm.customer.mobile')}
         error={fieldProps.error ?? requiredMessage}
         autoFocus
+        trailingButton={cancelButton}
       />
       {mobile && <PickerResult mobile={mobile} onSelect={onSelect} />}
     </View>

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { CaseFields } from './CaseFields';
 import { CustomerField } from './CustomerField';
 import { OpenCaseHint } from './OpenCaseHint';
-import { showToast } from '../../components/Toast';
 import { buildNewCaseValues, caseFormSchema, type CaseFormValues } from '../../domain/caseForm';
 import { useCaseFormAdapter } from '../../hooks/useFormAdapters';
 import { DraftFormLayout } from '../common/DraftFormLayout';
@@ -31,10 +30,8 @@ export function NewCaseForm({ initialCustomerId }: { initialCustomerId?: string 
     resolver: zodResolver(caseFormSchema),
     baseValues,
     listScopes: (values) => listDraftScopes(baseValues, values),
-    onCreated(caseId) {
-      showToast({ message: t('caseForm.created') });
-      replaceForm('CaseDetail', { caseId });
-    },
+    successMessage: t('caseForm.created'),
+    onCreated: (caseId) => replaceForm('CaseDetail', { caseId }),
     openEditForm: (caseId) => navigation.navigate('CaseForm', { caseId }),
   });
   const { form } = controller;

@@ -13,7 +13,7 @@ import { space } from '../../theme';
 interface DraftFormLayoutProps {
   /** The result of `useCreationForm` or `useEditForm`. */
   controller: {
-    isRestored: boolean;
+    restorationMessage: string | undefined;
     isSaving: boolean;
     saveError: unknown;
     discardDraft: () => void;
@@ -29,7 +29,7 @@ interface DraftFormLayoutProps {
 }
 
 export function DraftFormLayout({
-  controller: { isRestored, isSaving, saveError, discardDraft, submitForm },
+  controller: { restorationMessage, isSaving, saveError, discardDraft, submitForm },
   saveLabel,
   onSave = submitForm,
   isSaveDisabled = false,
@@ -57,11 +57,11 @@ export function DraftFormLayout({
       <OfflineBanner message={t('drafts.offline')} />
       <FormLayout footer={footer}>
         <View collapsable={false} style={[styles.fields, isSaving && styles.lockedFields]}>
-          {isRestored && (
+          {restorationMessage !== undefined && (
             <Notice
               tone="info"
               icon="edit-note"
-              title={t('drafts.restored')}
+              title={restorationMessage}
               action={{ label: t('drafts.discard'), onPress: discardDraft }}
             />
           )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Resolver } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { reportStorageFailure } from './reportStorageFailure';
 import { useDraftForm } from './useDraftForm';
@@ -23,6 +22,7 @@ interface CreationFormOptions<Resource, Values extends FormValues> {
   baseValues: Values;
   /** The form restores a draft that shares a scope with `baseValues`. */
   listScopes: (values: Values) => string[];
+  successMessage: string;
   onCreated: (resourceId: string) => void;
   /** Called after `onCreated` when an earlier attempt created the resource with other values. */
   openEditForm: (resourceId: string) => void;
@@ -39,10 +39,10 @@ export function useCreationForm<Resource extends VersionedResource, Values exten
   resolver,
   baseValues,
   listScopes,
+  successMessage,
   onCreated,
   openEditForm,
 }: CreationFormOptions<Resource, Values>) {
-  const { t } = useTranslation();
   const { device } = useApp();
   const navigation = useNavigation();
   const store = adapter.drafts;
@@ -56,13 +56,13 @@ export function useCreationForm<Resource extends VersionedResource, Values exten
       scopes: [resourceId],
       changes: rebaseChanges(adapter, resource, values),
       updatedAt: resource.updated_at,
+      isFromCreationForm: true,
     };
     await store.saveRecord(editDraft.idempotencyKey, editDraft).catch(reportStorageFailure);
     const isFormFocused = navigation.isFocused();
     draft.completeDraft();
     onCreated(resourceId);
     if (isFormFocused) openEditForm(resourceId);
-    showToast({ icon: 'info', message: t('drafts.alreadySaved') });
   }
 
   const submission = useFormSubmission(draft.form, async (values) => {
@@ -72,6 +72,7 @@ export function useCreationForm<Resource extends VersionedResource, Values exten
       const resource = await adapter.createResource(values, draft.idempotencyKey);
       draft.completeDraft();
       onCreated(resource.id);
+      showToast({ message: successMessage });
     } catch (error) {
       const resourceId = getReusedResourceId(error);
       if (!resourceId) throw error;
@@ -82,7 +83,7 @@ export function useCreationForm<Resource extends VersionedResource, Values exten
   return {
     ...submission,
     form: draft.form,
-    isRestored: draft.isRestored,
+    restorationMessage: draft.restorationMessage,
     discardDraft: () => {
       submission.clearSaveError();
       draft.discardDraft(baseValues);

@@ -74,10 +74,13 @@ export function useDraftForm<Values extends FormValues>({
     form.reset(values, { keepFieldsRef: true });
   }
 
+  const restorationMessageKey = restoredDraft?.isFromCreationForm
+    ? 'drafts.alreadySaved'
+    : 'drafts.restored';
   return {
     form,
     idempotencyKey,
-    isRestored,
+    restorationMessage: isRestored ? t(restorationMessageKey) : undefined,
     storeDraft,
     replaceValues,
 

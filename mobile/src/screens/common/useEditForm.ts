@@ -73,7 +73,7 @@ export function useEditForm<Resource extends VersionedResource, Values extends F
   return {
     ...submission,
     form: draft.form,
-    isRestored: draft.isRestored,
+    restorationMessage: draft.restorationMessage,
     base,
     reload,
     discardDraft: () => {

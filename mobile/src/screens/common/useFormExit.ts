@@ -1,4 +1,9 @@
-import { StackActions, useNavigation, type StackActionType } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+  type StackActionType,
+} from '@react-navigation/native';
 
 import type { StackRoutes } from '../../navigation/routes';
 
@@ -8,9 +13,13 @@ import type { StackRoutes } from '../../navigation/routes';
  */
 export function useFormExit() {
   const navigation = useNavigation();
+  const route = useRoute();
 
   function dispatchToOwnRoute(action: StackActionType) {
-    navigation.dispatch((state) => ({ ...action, target: state.key }));
+    const state = navigation.getState();
+    if (state?.routes.some(({ key }) => key === route.key)) {
+      navigation.dispatch({ ...action, target: state.key });
+    }
   }
 
   return {

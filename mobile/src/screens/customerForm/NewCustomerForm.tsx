@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerFields } from './CustomerFields';
 import { DuplicateNotice, getDuplicateCustomerId } from './DuplicateNotice';
-import { showToast } from '../../components/Toast';
 import { buildNewCustomerValues, customerFormSchema } from '../../domain/customerForm';
 import { normalizeMobileNumber } from '../../domain/mobileNumber';
 import { useCustomerFormAdapter } from '../../hooks/useFormAdapters';
@@ -37,8 +36,8 @@ export function NewCustomerForm({ mobile, caseFormKey }: NewCustomerFormProps) {
     resolver: zodResolver(customerFormSchema),
     baseValues: buildNewCustomerValues(mobile),
     listScopes: (values) => [`new/${normalizeMobileNumber(values.mobile) ?? mobile}`],
+    successMessage: t('customers.form.created'),
     onCreated(customerId) {
-      showToast({ message: t('customers.form.created') });
       // A user who left during the request may have selected another customer since.
       if (caseFormKey && navigation.isFocused()) returnToCaseForm(customerId);
       else replaceForm('CustomerProfile', { customerId });

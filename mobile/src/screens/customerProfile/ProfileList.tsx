@@ -18,6 +18,7 @@ import { CaseRow } from '../common/CaseRow';
 import { PagingFooter } from '../common/PagingFooter';
 import { RequestErrorNotice } from '../common/RequestErrorNotice';
 import { SectionFallback } from '../common/SectionFallback';
+import { useNextPageRequest } from '../common/useNextPageRequest';
 import { useRefreshControl } from '../common/useRefreshControl';
 
 interface ProfileListProps {
@@ -42,12 +43,8 @@ export function ProfileList({ contact, customerQuery }: ProfileListProps) {
   // Past cases follow the last page of open cases, so only the end of the list ever grows.
   const pagedQuery = openQuery.hasNextPage ? openQuery : historyQuery;
   const pastRows = openQuery.hasNextPage ? [] : buildPastRows(history?.cases);
-
-  function loadNextPage() {
-    if (pagedQuery.hasNextPage && !pagedQuery.isFetching && !pagedQuery.isFetchNextPageError) {
-      void pagedQuery.fetchNextPage();
-    }
-  }
+  const rows = [...buildOpenRows(openCases), ...pastRows];
+  const requestNextPage = useNextPageRequest(pagedQuery, rows.length);
 
   function renderRow({ item: row }: { item: ProfileRow }) {
     switch (row.kind) {
@@ -108,13 +105,13 @@ export function ProfileList({ contact, customerQuery }: ProfileListProps) {
 
   return (
     <FlashList
-      data={[...buildOpenRows(openCases), ...pastRows]}
+      data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={(row) => row.kind}
       ListHeaderComponent={header}
       ListFooterComponent={<PagingFooter query={pagedQuery} />}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       refreshControl={refreshControl}
       // Anchoring a row would scroll the name out of view as the sections above it load.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -26,8 +26,7 @@ export const camera = {
     captureFailed: 'Couldn’t take the photo. Please try again.',
     attachFailed: 'Couldn’t add the photo',
     requesting: 'Tillside uses the camera to take photos for case notes.',
-    denied:
-      'Allow the camera in your phone’s settings to take photos, or go back and choose a file.',
+    denied: 'Allow the camera in your phone’s settings to take photos, or choose a file instead.',
     failed: 'Close any other app that is using it and try again, or go back and choose a file.',
   },
   viewer: {
@@ -36,6 +35,6 @@ export const camera = {
     alreadySent: 'It has just been sent. Open it again from the note to share it.',
     shareOffline: 'Reconnect to share',
     loadFailed: 'Couldn’t show this image',
-    loadFailedMessage: 'Try again, or share it to open it in another app.',
+    loadFailedMessage: 'Try again, or share it to another app.',
   },
 } as const;

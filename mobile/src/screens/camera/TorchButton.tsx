@@ -11,7 +11,7 @@ export function TorchButton({ isOn, onChange }: TorchButtonProps) {
   const { t } = useTranslation();
   return (
     <IconButton
-      icon={isOn ? 'flashlight-off' : 'flashlight-on'}
+      icon="flashlight-on"
       variant={isOn ? 'primary' : 'tonal'}
       accessibleName={t(isOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
       onPress={() => onChange(!isOn)}

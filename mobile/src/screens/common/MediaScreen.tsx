@@ -25,11 +25,13 @@ export function MediaScreen({ children }: { children: ReactNode }) {
 
 interface MediaHeaderProps {
   title: string;
+  /** `labelMedium` fits a file name on one line. */
+  titleVariant?: 'subheading' | 'labelMedium';
   /** One icon button, shown at the trailing edge. */
   children?: ReactNode;
 }
 
-export function MediaHeader({ title, children }: MediaHeaderProps) {
+export function MediaHeader({ title, titleVariant = 'subheading', children }: MediaHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -43,7 +45,7 @@ export function MediaHeader({ title, children }: MediaHeaderProps) {
       />
       <Text
         role="heading"
-        variant="subheading"
+        variant={titleVariant}
         align="center"
         numberOfLines={2}
         style={styles.title}

@@ -15,7 +15,10 @@ export function ImageViewerScreen({ route: { params } }: ScreenProps<'ImageViewe
   const isUploaded = 'attachment' in params;
   return (
     <MediaScreen>
-      <MediaHeader title={isUploaded ? params.attachment.file_name : params.file.name} />
+      <MediaHeader
+        titleVariant="labelMedium"
+        title={isUploaded ? params.attachment.file_name : params.file.name}
+      />
       {isUploaded ? (
         <UploadedImage attachment={params.attachment} />
       ) : (

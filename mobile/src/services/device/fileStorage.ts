@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { cacheDirectoryNames, deleteCacheDirectory } from './cacheDirectories';

@@ -27,6 +27,7 @@ export function createFakeDevice(networkMonitor: NetworkMonitor) {
     sharing: {
       shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue(),
       shareFile: jest.fn<Promise<void>, [LocalFile]>().mockResolvedValue(),
+      openFile: jest.fn<Promise<void>, [LocalFile]>().mockResolvedValue(),
     },
     generateUuid: () => randomUUID(),
   } satisfies DeviceServices;

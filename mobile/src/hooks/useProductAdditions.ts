@@ -36,20 +36,25 @@ export function useProductAdditions(caseId: string, onFailure: () => void) {
     variables ? [{ ...variables, error }] : [],
   );
 
-  function discardAddition({ idempotencyKey }: ProductAddition) {
-    const mutationCache = queryClient.getMutationCache();
-    const mutation = mutationCache.find({
+  function findFailedMutation({ idempotencyKey }: ProductAddition) {
+    return queryClient.getMutationCache().find({
       mutationKey,
       status: 'error',
       predicate: ({ state }) =>
         (state.variables as ProductAddition).idempotencyKey === idempotencyKey,
     });
-    if (mutation) mutationCache.remove(mutation);
   }
 
-  function retryAddition({ idempotencyKey, product }: ProductAddition) {
-    discardAddition({ idempotencyKey, product });
-    mutate({ idempotencyKey, product });
+  function discardAddition(addition: ProductAddition) {
+    const mutation = findFailedMutation(addition);
+    if (mutation) queryClient.getMutationCache().remove(mutation);
+  }
+
+  /** Ignored unless the addition is still failed, so a double tap retries once. */
+  function retryAddition(addition: ProductAddition) {
+    if (!findFailedMutation(addition)) return;
+    discardAddition(addition);
+    mutate({ idempotencyKey: addition.idempotencyKey, product: addition.product });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useAction } from './useAction';
 import { useProductMutationOptions } from './useProductMutationOptions';
@@ -23,8 +23,13 @@ export function useProductQuantity(row: CaseProduct, onFailure: () => void) {
     },
   });
   const quantity = mutation.isPending ? mutation.variables : row.quantity;
+
   // After a lost response, a refetch can show that the quantity was saved.
-  const hasFailed = mutation.isError && mutation.variables !== row.quantity;
+  const isErrorObsolete = mutation.isError && mutation.variables === row.quantity;
+  const resetMutation = mutation.reset;
+  useEffect(() => {
+    if (isErrorObsolete) resetMutation();
+  }, [isErrorObsolete, resetMutation]);
 
   function saveQuantity(requestedQuantity: number) {
     unsavedQuantity.current = requestedQuantity;
@@ -43,7 +48,7 @@ export function useProductQuantity(row: CaseProduct, onFailure: () => void) {
   return {
     quantity,
     stepQuantity,
-    failure: hasFailed
+    failure: mutation.isError
       ? {
           error: mutation.error,
           requestedQuantity: mutation.variables,

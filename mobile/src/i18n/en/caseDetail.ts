@@ -5,7 +5,8 @@ export const caseDetail = {
   offline: 'Editing is paused. Notes will send when you reconnect.',
   detailsOffline: 'The rest of this case will load when you reconnect.',
   detailsFailed: 'Couldn’t load the rest of this case',
-  reload: 'Reload',
+  showMore: 'Show more',
+  showLess: 'Show less',
   priority: '{{priority}} priority',
   fields: { category: 'Category', assignee: 'Assignee', created: 'Created' },
   closed: {

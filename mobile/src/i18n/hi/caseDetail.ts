@@ -8,7 +8,8 @@ export const caseDetail: Translation<typeof source> = {
   offline: 'अभी बदलाव नहीं हो सकते। नोट नेटवर्क आने पर भेजे जाएँगे।',
   detailsOffline: 'इस केस की बाक़ी जानकारी नेटवर्क आने पर लोड होगी।',
   detailsFailed: 'केस की बाक़ी जानकारी लोड नहीं हो सकी',
-  reload: 'रीलोड',
+  showMore: 'पूरा देखें',
+  showLess: 'कम देखें',
   priority: 'प्राथमिकता: {{priority}}',
   fields: { category: 'श्रेणी', assignee: 'ज़िम्मेदार', created: 'दर्ज हुआ' },
   closed: {

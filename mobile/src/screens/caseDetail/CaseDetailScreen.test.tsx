@@ -42,6 +42,16 @@ test('the summary shows the fields of the case', async () => {
   for (const text of expectedTexts) expect(screen.getByText(text)).toBeVisible();
 });
 
+test('"Show more" expands a long description', async () => {
+  const description = 'The jar leaks.'.repeat(30);
+  await renderCaseDetail((app) => applyUnannouncedChange(app, { description }));
+  expect(screen.getByText(description)).toHaveProp('numberOfLines', 4);
+
+  await pressControl('Show more');
+
+  expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
+});
+
 test('the customer card opens the profile', async () => {
   await renderCaseDetail();
 

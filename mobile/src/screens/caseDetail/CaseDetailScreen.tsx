@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CaseOverview } from './CaseOverview';
@@ -12,9 +11,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/api/CrmError';
-import { space } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { QueryFallback } from '../common/QueryFallback';
+import { ScreenFallback } from '../common/ScreenFallback';
 import { useRefreshControl } from '../common/useRefreshControl';
 import { CaseTimeline, type CaseTimelineRef } from '../notes/CaseTimeline';
 import { NoteComposer } from '../notes/NoteComposer';
@@ -45,13 +43,11 @@ function CaseDetailContent({ route, navigation }: ScreenProps<'CaseDetail'>) {
       <Screen>
         <StackHeader title={t('caseDetail.title')} />
         <OfflineBanner />
-        <ScrollView contentContainerStyle={styles.fallback}>
-          <QueryFallback
-            query={query}
-            skeletonCardCount={3}
-            notFoundTitle={t('caseDetail.notFound')}
-          />
-        </ScrollView>
+        <ScreenFallback
+          query={query}
+          skeletonCardCount={3}
+          notFoundTitle={t('caseDetail.notFound')}
+        />
       </Screen>
     );
   }
@@ -88,7 +84,3 @@ function CaseDetailContent({ route, navigation }: ScreenProps<'CaseDetail'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, padding: space.lg },
-});

@@ -9,14 +9,12 @@ import { FollowUpRow } from './followUp/FollowUpRow';
 import { ProductSection } from './products/ProductSection';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { StatusControl } from './status/StatusControl';
-import { Notice } from '../../components/Notice';
-import { Skeleton } from '../../components/Skeleton';
 import type { CaseDetail, CaseSummary } from '../../domain/models';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { space } from '../../theme';
 import { CallButton } from '../common/CallButton';
 import { CustomerCard } from '../common/CustomerCard';
-import { RefreshErrorNotice, RequestErrorNotice } from '../common/RequestErrorNotice';
+import { RefreshErrorNotice } from '../common/RequestErrorNotice';
+import { SectionFallback } from '../common/SectionFallback';
 
 interface CaseOverviewProps {
   /** The loaded case, or its cached list row while `query` has no data. */
@@ -33,6 +31,7 @@ export function CaseOverview({
   hasNoteDraft,
   onRevealProducts,
 }: CaseOverviewProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const caseDetail = query.data;
   return (
@@ -58,24 +57,13 @@ export function CaseOverview({
       {caseDetail ? (
         <ProductSection caseDetail={caseDetail} onReveal={onRevealProducts} />
       ) : (
-        <DetailFallback query={query} />
+        <SectionFallback
+          query={query}
+          offlineMessage={t('caseDetail.detailsOffline')}
+          errorTitle={t('caseDetail.detailsFailed')}
+        />
       )}
     </View>
-  );
-}
-
-function DetailFallback({ query }: Pick<CaseOverviewProps, 'query'>) {
-  const { t } = useTranslation();
-  if (!useIsOnline()) {
-    return <Notice tone="neutral" icon="cloud-off" title={t('caseDetail.detailsOffline')} />;
-  }
-  if (!query.error || query.isFetching) return <Skeleton cardCount={1} />;
-  return (
-    <RequestErrorNotice
-      title={t('caseDetail.detailsFailed')}
-      error={query.error}
-      onRetry={() => void query.refetch()}
-    />
   );
 }
 

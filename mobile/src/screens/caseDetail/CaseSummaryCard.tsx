@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { CaseDescription } from './CaseDescription';
 import { Card, Divider } from '../../components/Card';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
@@ -14,15 +15,18 @@ import { space } from '../../theme';
 import { caseTypeIcons } from '../common/caseAppearance';
 import { CaseStatusBadge } from '../common/CaseStatusBadge';
 
+const minCategoryWidth = 76;
+
 interface CaseSummaryCardProps {
   summary: CaseSummary;
-  description: string | undefined;
+  description?: string;
   /** The card's last row. */
   children?: ReactNode;
 }
 
-export function CaseSummaryCard({ summary, description, children }: CaseSummaryCardProps) {
+export function CaseSummaryCard({ summary, description = '', children }: CaseSummaryCardProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const calendar = useStoreCalendar();
   const translateCategory = useCategoryTranslator();
   const isMine = summary.assignee_id === useProfile().id;
@@ -42,20 +46,18 @@ export function CaseSummaryCard({ summary, description, children }: CaseSummaryC
         <Text role="heading" variant="heading" selectable>
           {summary.title}
         </Text>
-        {Boolean(description) && (
-          <Text color="textSecondary" selectable>
-            {description}
-          </Text>
-        )}
+        {description !== '' && <CaseDescription text={description} />}
         <Divider />
         <View style={styles.fields}>
           <LabelledValue
             label={t('caseDetail.fields.category')}
             value={translateCategory(summary.category)}
+            style={{ flexGrow: 3, flexBasis: minCategoryWidth * fontScale }}
           />
           <LabelledValue
             label={t('caseDetail.fields.assignee')}
             value={isMine ? t('common.you') : summary.assignee_name}
+            style={styles.assignee}
           />
           <LabelledValue
             label={t('caseDetail.fields.created')}
@@ -68,9 +70,15 @@ export function CaseSummaryCard({ summary, description, children }: CaseSummaryC
   );
 }
 
-function LabelledValue({ label, value }: { label: string; value: string }) {
+interface LabelledValueProps {
+  label: string;
+  value: string;
+  style?: ViewStyle;
+}
+
+function LabelledValue({ label, value, style }: LabelledValueProps) {
   return (
-    <View accessible style={styles.field}>
+    <View accessible style={[styles.field, style]}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -92,9 +100,9 @@ const styles = StyleSheet.create({
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: space.md,
     rowGap: space.sm,
   },
   field: { maxWidth: '100%' },
+  assignee: { flexGrow: 1 },
 });

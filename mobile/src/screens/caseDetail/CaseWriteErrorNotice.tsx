@@ -33,8 +33,8 @@ export function CaseWriteErrorNotice({ caseId, title, action }: CaseWriteErrorNo
     <Notice
       tone="error"
       title={describeError(t, action.error)}
-      message={reload.isRunning ? t('common.loading') : reloadError}
-      action={{ label: t('caseDetail.reload'), onPress: () => reload.start() }}
+      message={reload.isRunning ? t('drafts.reloading') : reloadError}
+      action={{ label: t('drafts.reload'), onPress: () => reload.start() }}
     />
   );
 }

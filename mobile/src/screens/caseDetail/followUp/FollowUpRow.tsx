@@ -40,7 +40,8 @@ export function FollowUpRow({ summary, onPress }: FollowUpRowProps) {
       </View>
     </>
   );
-  if (!onPress) {
+  // A disabled control is dimmed, and a date must stay legible offline.
+  if (!onPress || (!isOnline && date !== null)) {
     return (
       <View accessible style={styles.row}>
         {content}

@@ -1,12 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactWidth } from './useIsCompactWidth';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { formatPrice } from '../../../domain/price';
 import { space } from '../../../theme';
 
-/** On a narrower screen the texts need the icon's room. */
-const minScreenWidthForIcon = 375;
 const minLabelWidth = 130;
 
 interface ProductLabelProps {
@@ -17,12 +16,11 @@ interface ProductLabelProps {
 
 /** Fills the free width of a row. */
 export function ProductLabel({ name, code, price }: ProductLabelProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactWidth();
   return (
     <View accessible style={[styles.label, { flexBasis: minLabelWidth * fontScale }]}>
-      {width / fontScale >= minScreenWidthForIcon && (
-        <IconTile icon={price === null ? 'help-outline' : 'inventory-2'} />
-      )}
+      {!isCompact && <IconTile icon={price === null ? 'help-outline' : 'inventory-2'} />}
       <View style={styles.texts}>
         <Text variant="label">{name}</Text>
         <View style={styles.captions}>

@@ -134,6 +134,17 @@ test('Retry saves every step of a failed change', async () => {
   expect(listProductRows()).toEqual(['Mixer grinder: 5']);
 });
 
+test('a lost response shows no error once a live update confirms the quantity', async () => {
+  const { app } = await renderCaseWithMixer(1);
+  app.network.dropResponses('setCaseProductQuantity');
+  await pressControl(increaseName);
+
+  await scanBarcode(mixer.ean);
+
+  expect(listProductRows()).toEqual(['Mixer grinder: 3']);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test.each([
   ['Remove', []],
   ['Cancel', ['Mixer grinder: 1']],

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   enterProductCode,
@@ -91,6 +91,18 @@ test('scans made while an earlier one is being sent are all added', async () => 
   await advanceTime();
 
   expect(listProductRows()).toEqual(['Mixer grinder: 2', 'Steel jar: 1']);
+});
+
+test('a code scanned as the connection drops is added after reconnecting', async () => {
+  const { app } = await renderCaseDetail();
+  await pressControl('Scan');
+  await app.setOnline(false);
+  fireEvent(screen.getByTestId('viewfinder'), 'barcodeScanned', mixer.ean);
+  await advanceTime();
+
+  await app.setOnline(true);
+
+  expect(listProductRows()).toEqual(['Mixer grinder: 1']);
 });
 
 test.each([

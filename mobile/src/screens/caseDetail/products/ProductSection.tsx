@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProductCodeSheet } from './ProductCodeSheet';
 import { ProductList } from './ProductList';
 import { UnsavedAdditionCard } from './UnsavedAdditionCard';
+import { useIsCompactWidth } from './useIsCompactWidth';
 import { useScannerResult } from './useScannerResult';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
@@ -29,6 +30,7 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWidth();
   const sectionOffset = useRef(0);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const additions = useProductAdditions(caseId, reportUnseenFailure);
@@ -66,13 +68,13 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
         {canEdit && (
           <>
             <Chip
-              icon="qr-code-scanner"
+              icon={isCompact ? undefined : 'qr-code-scanner'}
               label={t('products.scan')}
               disabled={!isOnline}
               onPress={() => navigation.navigate('Scanner', { caseId })}
             />
             <Chip
-              icon="keyboard"
+              icon={isCompact ? undefined : 'keyboard'}
               label={t('products.enterCode')}
               disabled={!isOnline}
               onPress={() => setIsEnteringCode(true)}

@@ -87,6 +87,7 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
           isUnavailable ? 'caseDetail.resolution.saveAsNote' : 'caseDetail.statusActions.resolve',
         )}
         isBusy={statusChange.isRunning}
+        isConfirmDisabled={!isVisible}
         onConfirm={submitSheet}
         onClose={closeSheet}
       >

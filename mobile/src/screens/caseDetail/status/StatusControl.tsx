@@ -89,6 +89,7 @@ export function StatusControl({ caseDetail }: { caseDetail: CaseDetail }) {
         message={t('caseDetail.closing.message')}
         confirmLabel={t('caseDetail.statusActions.close')}
         isBusy={statusChange.isRunning}
+        isConfirmDisabled={!isClosing}
         onConfirm={() => statusChange.changeStatus('closed')}
         onClose={resetChange}
         onHidden={() => setIsClosing(false)}
@@ -101,6 +102,6 @@ export function StatusControl({ caseDetail }: { caseDetail: CaseDetail }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  primaryButton: { flexGrow: 8 },
-  otherButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 3, paddingHorizontal: space.sm },
+  otherButton: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -1,4 +1,5 @@
 import { recordDeviceEvent } from './deviceState';
+import type { LocalFile } from '../../mobile/src/domain/localFile';
 import type { Sharing } from '../../mobile/src/services/device/sharing';
 
 function startDownload(uri: string, fileName: string) {
@@ -8,7 +9,13 @@ function startDownload(uri: string, fileName: string) {
   link.click();
 }
 
-/** Saves as a download whatever a phone would hand to its share sheet. */
+function downloadFile({ uri, name }: LocalFile) {
+  recordDeviceEvent('sharedFile', name);
+  startDownload(uri, name);
+  return Promise.resolve();
+}
+
+/** Saves as a download whatever a phone would hand to another app. */
 export const browserSharing: Sharing = {
   shareText(text) {
     recordDeviceEvent('sharedText', text);
@@ -16,9 +23,6 @@ export const browserSharing: Sharing = {
     return Promise.resolve();
   },
 
-  shareFile({ uri, name }) {
-    recordDeviceEvent('sharedFile', name);
-    startDownload(uri, name);
-    return Promise.resolve();
-  },
+  shareFile: downloadFile,
+  openFile: downloadFile,
 };

@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
+import { regularDisplay } from './mobile/e2e/support/displays';
 import { findChromium } from './mobile/e2e/support/findChromium';
 import type { TestOptions } from './mobile/e2e/support/fixtures';
-import { regularDisplay } from './mobile/e2e/support/displays';
 
 // Workers inherit the value. It keeps concurrent runs out of each other's output directory.
 process.env.E2E_RUN_ID ??= String(process.pid);

@@ -83,6 +83,10 @@ async function startDevelopment() {
     LISTEN_ADDRESS: `${expoArguments.includes('--localhost') ? '127.0.0.1' : ''}:${apiPort}`,
     ATTACHMENT_DIRECTORY: path.join(dataDirectory, 'attachments'),
     CORS_ALLOWED_ORIGINS: listPreviewOrigins().join(),
+  }).catch((error: unknown) => {
+    throw new Error(
+      `${getErrorMessage(error)}. If port ${apiPort} is in use, set EXPO_PUBLIC_API_PORT.`,
+    );
   });
   console.log(`The API is at http://localhost:${apiPort}. The logins are in dev/README.md.`);
   await runExpo(server);

@@ -60,5 +60,5 @@ export function createDatabase(databaseUrl: string): Promise<void> {
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceSql(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
+  return runMaintenanceSql(`DROP DATABASE ${quoteDatabaseName(databaseUrl)}`);
 }

@@ -47,6 +47,7 @@ export const test = base.extend<TestOptions & TestFixtures, { workerServer: Test
   isSavingScreenshots: [false, { option: true }],
 
   workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

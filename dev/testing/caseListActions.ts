@@ -1,43 +1,15 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 
 import { advanceTime, fillField, pressControl } from './testApp';
-import { createTestCase } from './testData';
-import type { CaseDetail, NewCase } from '../../mobile/src/domain/models';
-import type { CrmApi } from '../../mobile/src/services/api/CrmApi';
 
 /** The sizes that the Jest set-up reports to FlashList. */
 const rowHeight = 120;
 const viewportSize = { width: 390, height: 844 };
 
-/** Creates "Case 1" to "Case `caseCount`". The last is the newest. */
-export async function createNumberedCases(
-  api: CrmApi,
-  caseCount: number,
-  fields: Partial<NewCase> = {},
-): Promise<CaseDetail[]> {
-  const cases = [];
-  for (let index = 1; index <= caseCount; index += 1) {
-    cases.push(await createTestCase(api, { title: `Case ${index}`, ...fields }));
-  }
-  return cases;
-}
-
-export async function createCaseAt(api: CrmApi, instant: string, title: string): Promise<void> {
-  const now = Date.now();
-  jest.setSystemTime(new Date(instant));
-  await createTestCase(api, { title });
-  jest.setSystemTime(now);
-}
-
-export async function createFollowUpCase(api: CrmApi, date: string, title: string): Promise<void> {
-  const { id, updated_at } = await createTestCase(api, { title });
-  await api.updateCase(id, { updated_at, follow_up_date: date });
-}
-
 /** Counts the mounted rows, which are at most a screenful and a few more. */
 export function countCaseRows(): number {
-  return screen.queryAllByText(/ · C-\d+$/).length;
+  return screen.queryAllByText(/^C-\d+$/).length;
 }
 
 export async function scrollToRow(rowIndex: number): Promise<void> {
@@ -67,4 +39,19 @@ export async function applyFilters(...optionLabels: string[]): Promise<void> {
 export async function searchCases(searchText: string): Promise<void> {
   await pressControl('Search this list');
   await fillField('Search cases', searchText);
+}
+
+/** Returns a function that presses Android's Back button. Call this before launching the app. */
+export function mockBackButton(): () => Promise<void> {
+  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  return async function pressBackButton() {
+    const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+    // Android calls the newest handler first, and stops at one that returns true.
+    act(() => void [...handlers].reverse().some((handler) => handler(event)));
+    await advanceTime();
+  };
 }

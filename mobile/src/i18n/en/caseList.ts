@@ -3,7 +3,8 @@ export const caseList = {
   newCaseShort: 'Case',
   openCases: 'Open cases',
   assignedToYou: 'Assigned to you',
-  openCount: '{{total}} open',
+  openCount_one: '{{count}} open',
+  openCount_other: '{{count}} open',
   matchCount: '{{matchCount}} of {{total}} open',
   partialMatchCount: '{{matchCount}}+ of {{total}} open',
   empty: {

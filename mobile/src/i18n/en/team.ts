@@ -6,7 +6,8 @@ export const team = {
   currentStaff: 'Your team',
   hasLeft: 'Left the store',
   nameWithYou: '{{name}} (you)',
-  openCount: '{{openCount}} open',
+  openCount_one: '{{count}} open',
+  openCount_other: '{{count}} open',
   overdueCount: '{{overdueCount}} overdue',
   managersOnly: {
     title: 'For managers only',

@@ -6,7 +6,8 @@ export const caseList: Translation<typeof source> = {
   newCaseShort: 'केस',
   openCases: 'खुले केस',
   assignedToYou: 'आपको सौंपे गए',
-  openCount: '{{total}} खुले',
+  openCount_one: '{{count}} खुला केस',
+  openCount_other: '{{count}} खुले केस',
   matchCount: '{{total}} खुले केस में से {{matchCount}}',
   partialMatchCount: '{{total}} खुले केस में से {{matchCount}}+',
   empty: {

@@ -9,7 +9,8 @@ export const team: Translation<typeof source> = {
   currentStaff: 'आपकी टीम',
   hasLeft: 'स्टोर छोड़ चुके',
   nameWithYou: '{{name}} (आप)',
-  openCount: '{{openCount}} खुले',
+  openCount_one: '{{count}} खुला',
+  openCount_other: '{{count}} खुले',
   overdueCount: '{{overdueCount}} में देरी',
   managersOnly: {
     title: 'सिर्फ़ मैनेजर के लिए',

@@ -15,7 +15,7 @@ function formatCaseCount(t: TFunction, matches: MatchingCases, total: number): s
     if (isComplete) return t('caseList.matchCount', counts);
     if (cases.length > 0) return t('caseList.partialMatchCount', counts);
   }
-  return t('caseList.openCount', { total });
+  return t('caseList.openCount', { count: total });
 }
 
 interface CaseListHeaderProps {

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  countCaseRows,
-  createFollowUpCase,
-  createNumberedCases,
-  pullToRefresh,
-  scrollToRow,
-} from '../../../../dev/testing/caseListActions';
+import { countCaseRows, pullToRefresh, scrollToRow } from '../../../../dev/testing/caseListActions';
+import { createFollowUpCase, createNumberedCases } from '../../../../dev/testing/caseListData';
 import { advanceTime, createTestApp, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCase, moveTestCase } from '../../../../dev/testing/testData';
 
@@ -18,7 +13,7 @@ describe('content', () => {
     await app.launchSignedIn();
 
     expect(screen.getByRole('button', { name: /Mixer jar cracked/ })).toHaveTextContent(
-      /Complaint · C-000001.*New.*Mixer jar cracked.*Asha Rao · Today, 11:40/,
+      /Complaint.*C-000001.*New.*Mixer jar cracked.*Asha Rao · Today, 11:40/,
     );
   });
 

@@ -3,13 +3,20 @@ import { screen } from '@testing-library/react-native';
 import {
   applyFilters,
   countCaseRows,
-  createCaseAt,
-  createFollowUpCase,
-  createNumberedCases,
+  mockBackButton,
   scrollToRow,
 } from '../../../../dev/testing/caseListActions';
+import { createFollowUpCase, createNumberedCases } from '../../../../dev/testing/caseListData';
 import { createTestApp, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCase, moveTestCase } from '../../../../dev/testing/testData';
+import type { CrmApi } from '../../services/api/CrmApi';
+
+async function createCaseAt(api: CrmApi, instant: string, title: string): Promise<void> {
+  const now = Date.now();
+  jest.setSystemTime(new Date(instant));
+  await createTestCase(api, { title });
+  jest.setSystemTime(now);
+}
 
 async function launchWithMixedTypes() {
   const app = createTestApp();
@@ -46,6 +53,18 @@ describe('type, status and follow-up', () => {
     await pressControl('Remove filter: Request');
 
     expect(countCaseRows()).toBe(2);
+  });
+
+  test('dismissing the sheet discards its changes', async () => {
+    const pressBackButton = mockBackButton();
+    await launchWithMixedTypes();
+    await pressControl('Filter');
+    await pressControl('Request', 'checkbox');
+
+    await pressBackButton();
+    await pressControl('Filter');
+
+    expect(screen.getByRole('checkbox', { name: 'Request' })).not.toBeChecked();
   });
 
   test('Reset clears every option', async () => {

@@ -3,9 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   applyFilters,
   countCaseRows,
-  createNumberedCases,
+  mockBackButton,
   searchCases,
 } from '../../../../dev/testing/caseListActions';
+import { createNumberedCases } from '../../../../dev/testing/caseListData';
 import {
   advanceTime,
   createTestApp,
@@ -128,6 +129,16 @@ test('closing the search restores the whole list', async () => {
   await pressControl('Close search');
 
   expect(countCaseRows()).toBe(2);
+});
+
+test('Android Back closes the search', async () => {
+  const pressBackButton = mockBackButton();
+  await launchWithSearchedCase();
+  await searchCases('sheikh');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('heading', { name: 'Store Cases' })).toBeVisible();
 });
 
 test('an offline search of a partly cached list says that it is incomplete', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { caseTypeIcons } from './caseAppearance';
 import { CaseStatusBadge } from './CaseStatusBadge';
@@ -18,20 +18,27 @@ export function CaseRowContent({ summary }: { summary: CaseSummary }) {
   const { t } = useTranslation();
   const calendar = useStoreCalendar();
   const isMine = summary.assignee_id === useProfile().id;
+  const hasEnlargedText = useWindowDimensions().fontScale > 1;
   return (
     <View style={styles.content}>
-      <View style={styles.heading}>
-        <IconLabel
-          icon={caseTypeIcons[summary.type]}
-          label={`${t(`cases.type.${summary.type}`)} · ${summary.case_number}`}
-        />
+      <View style={[styles.heading, hasEnlargedText && styles.wrapping]}>
+        <View style={styles.typeAndNumber}>
+          <IconLabel
+            icon={caseTypeIcons[summary.type]}
+            label={`${t(`cases.type.${summary.type}`)} ·`}
+          />
+          {/* A separate element, so that the line never breaks at the number's hyphen. */}
+          <Text variant="caption" color="textSecondary">
+            {summary.case_number}
+          </Text>
+        </View>
         <CaseStatusBadge status={summary.status} />
       </View>
       <View style={styles.details}>
         <Text variant="subheading" numberOfLines={2}>
           {summary.title}
         </Text>
-        <View style={styles.customer}>
+        <View style={[styles.customer, hasEnlargedText && styles.wrapping]}>
           <Text variant="labelSmall" numberOfLines={1} style={styles.customerName}>
             {summary.customer.name}
           </Text>
@@ -73,6 +80,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
+  wrapping: { flexWrap: 'wrap' },
+  typeAndNumber: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   details: { gap: 3, paddingRight: sizes.touchTarget + space.sm },
   customer: { flexDirection: 'row' },
   customerName: { flexShrink: 1 },

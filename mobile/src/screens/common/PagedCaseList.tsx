@@ -1,14 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RefreshErrorNotice } from './RequestErrorNotice';
+import { useNextPageRequest } from './useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 import type { CaseSummary } from '../../domain/models';
 import type { CaseListQuery } from '../../hooks/useCaseList';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { space } from '../../theme';
 
 /**
@@ -21,19 +21,6 @@ type ListItem = CaseSummary | typeof topSpacer;
 
 const getItemKey = (item: ListItem) => (item === topSpacer ? topSpacer : item.id);
 const getItemType = (item: ListItem) => (item === topSpacer ? topSpacer : 'case');
-
-/** Returns an `onEndReached` handler. It waits for a running refetch, which paging would cancel. */
-function useNextPageRequest(query: CaseListQuery): () => void {
-  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
-  const isOnline = useIsOnline();
-  const [rowCountAtRequest, setRowCountAtRequest] = useState<number>();
-  const isRequested = hasNextPage && rowCountAtRequest === data?.length;
-  const shouldFetch = isRequested && isOnline && !isFetching && !isFetchNextPageError;
-  useEffect(() => {
-    if (shouldFetch) void fetchNextPage();
-  }, [shouldFetch, rowCountAtRequest, fetchNextPage]);
-  return () => setRowCountAtRequest(data?.length);
-}
 
 interface PagedCaseListProps {
   query: CaseListQuery;
@@ -58,7 +45,7 @@ export function PagedCaseList({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const refreshControl = useRefreshControl(onRefresh);
-  const requestNextPage = useNextPageRequest(query);
+  const requestNextPage = useNextPageRequest(query, query.data?.length ?? 0);
   const items = useMemo<ListItem[]>(() => (cases?.length ? [topSpacer, ...cases] : []), [cases]);
   useScrollToTop(listRef);
 
@@ -97,7 +84,7 @@ export function PagedCaseList({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  notice: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   content: { flexGrow: 1, paddingHorizontal: space.lg },
   topSpacer: { height: space.xs },
   emptyState: { flexGrow: 1, paddingTop: space.sm },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createNumberedCases } from '../../../../dev/testing/caseListActions';
+import { createNumberedCases } from '../../../../dev/testing/caseListData';
 import {
   advanceTime,
   createTestApp,

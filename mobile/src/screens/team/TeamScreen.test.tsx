@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFollowUpCase } from '../../../../dev/testing/caseListActions';
+import { createFollowUpCase } from '../../../../dev/testing/caseListData';
 import { createTestApp, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCase } from '../../../../dev/testing/testData';
 

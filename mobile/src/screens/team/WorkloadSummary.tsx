@@ -31,7 +31,7 @@ export function WorkloadSummary({ workload, children }: WorkloadSummaryProps) {
           </Text>
           <View style={styles.counts}>
             <Text variant="caption" color="textSecondary">
-              {`${roleLabel} · ${t('team.openCount', { openCount })}`}
+              {`${roleLabel} · ${t('team.openCount', { count: openCount })}`}
             </Text>
             {overdueCount > 0 && (
               <IconLabel

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const drafts: Translation<typeof source> = {
   restored: 'आपका पिछला ड्राफ़्ट',
-  discard: 'हटाएँ',
+  discard: 'छोड़ दें',
   kept: 'ड्राफ़्ट इस फ़ोन में सेव है',
   changesSaved: 'बदलाव सेव हो गए',
   alreadySaved: 'यह पहले सेव हो चुका है। नए बदलाव जोड़ने के लिए फिर सेव करें।',

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Field } from '../../components/Field';
 import { OptionSheet } from '../../components/OptionSheet';
 import { PickerField } from '../../components/PickerField';
+import { Text } from '../../components/Text';
 import type { CaseFormValues } from '../../domain/caseForm';
 import type { CaseDetail } from '../../domain/models';
 import { useStaff } from '../../hooks/useReferenceData';
@@ -16,11 +18,20 @@ interface AssigneeFieldProps {
 
 export function AssigneeField({ control, savedCase }: AssigneeFieldProps) {
   const { t } = useTranslation();
+  if (savedCase.can_reassign) return <AssigneePicker control={control} savedCase={savedCase} />;
+  return (
+    <Field label={t('caseForm.assignee')} hint={t('caseForm.assigneeLocked')}>
+      <Text>{savedCase.assignee_name}</Text>
+    </Field>
+  );
+}
+
+function AssigneePicker({ control, savedCase }: AssigneeFieldProps) {
+  const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { field, fieldState } = useController({ control, name: 'assignee_id' });
   const staffQuery = useStaff();
   const staff = staffQuery.data ?? [];
-  const isLocked = !savedCase.can_reassign;
   // The current assignee is absent from the staff list after leaving the store.
   const assigneeName =
     field.value === savedCase.assignee_id
@@ -32,10 +43,7 @@ export function AssigneeField({ control, savedCase }: AssigneeFieldProps) {
         label={t('caseForm.assignee')}
         value={assigneeName}
         placeholder={t('caseForm.assigneePlaceholder')}
-        icon={isLocked ? 'lock' : undefined}
-        hint={isLocked ? t('caseForm.assigneeLocked') : undefined}
         error={fieldState.error && t('caseForm.assigneeUnavailable')}
-        disabled={isLocked}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet

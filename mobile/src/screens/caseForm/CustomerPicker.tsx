@@ -5,9 +5,9 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCustomerSearch } from '../../hooks/useCustomerSearch';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -95,7 +95,8 @@ function PickerResult({ mobile, onSelect }: PickerResultProps) {
   const selectMatch = () => onSelect(match.id);
   return (
     <CustomerCard customer={match} onPress={selectMatch}>
-      <TextButton
+      <Chip
+        trailingIcon="arrow-forward"
         label={t('caseForm.customer.select')}
         accessibleName={t('caseForm.customer.selectPerson', { name: match.name })}
         onPress={selectMatch}

@@ -154,7 +154,7 @@ test('an assignee who has left the store gets an inline error', async () => {
 test('an agent is told why the assignee cannot be changed', async () => {
   await launchForm();
 
-  expect(screen.getByRole('button', { name: 'Assignee, Kavya Iyer' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /Assignee/ })).toBeNull();
   expect(screen.getByText('Only a manager can reassign a case.')).toBeVisible();
 });
 

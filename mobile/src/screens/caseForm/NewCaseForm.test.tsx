@@ -212,7 +212,7 @@ test('the hint about an open case links to that case', async () => {
   const { app, customer } = await launchWithCustomer();
   await createTestCase(app.colleague.api, { customer_id: customer.id });
   await openNewCaseForm(customer);
-  expect(screen.getByText('This customer already has an open case')).toBeVisible();
+  expect(screen.getByText('Already has an open case')).toBeVisible();
 
   await pressControl('View');
 
@@ -237,5 +237,5 @@ test('a closed case gives no hint', async () => {
 
   await openNewCaseForm(customer);
 
-  expect(screen.queryByText(/already has/)).toBeNull();
+  expect(screen.queryByText(/Already has/)).toBeNull();
 });

@@ -77,7 +77,11 @@ export function BottomSheet({
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, space.lg) }]}
+          style={[
+            styles.sheet,
+            !isVisible && styles.closingSheet,
+            { paddingBottom: Math.max(insets.bottom, space.lg) },
+          ]}
         >
           <SheetHeader {...headerProps} hasCloseButton={!footer} />
           <ScrollView
@@ -139,6 +143,8 @@ const useStyles = createStyleHook((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  // The second tap of a double tap can land during the closing animation.
+  closingSheet: { pointerEvents: 'none' },
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingVertical: space.md,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -22,7 +22,9 @@ export function CustomerCard({ customer, onPress, children }: CustomerCardProps)
     <>
       <Avatar name={customer.name} tone="primary" />
       <View style={styles.texts}>
-        <Text variant="label">{customer.name}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {customer.name}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {mobileNumber}
         </Text>

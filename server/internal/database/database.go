@@ -42,6 +42,7 @@ func Open(ctx context.Context, databaseURL string, options Options) (*DB, error)
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	applyOptions(config, options)
+	config.AfterConnect = registerUUIDCodec
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

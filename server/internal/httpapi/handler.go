@@ -10,6 +10,7 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"tillside/internal/attachment"
 	"tillside/internal/auth"
@@ -68,7 +69,11 @@ func NewHandler(options Options) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	compressJSON, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{"application/json"}), gzhttp.EnableZstd(false))
+	compressJSON, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json"}),
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+	)
 	if err != nil {
 		return nil, fmt.Errorf("configure compression: %w", err)
 	}

@@ -1,1 +1,1 @@
-DROP EXTENSION pgcrypto, btree_gin, pg_trgm;
+DROP EXTENSION pgcrypto;

@@ -1,5 +1,3 @@
--- These extensions are trusted, so the database owner can create them without being a superuser.
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
--- pgcrypto hashes the passwords of accounts that are created in the database console.
+-- pgcrypto hashes the passwords of accounts that are created in the database console. It is a
+-- trusted extension, so the database owner can create it without being a superuser.
 CREATE EXTENSION IF NOT EXISTS pgcrypto;

@@ -16,12 +16,20 @@ CREATE TABLE cases (
     created_at     timestamptz NOT NULL DEFAULT now(),
     updated_at     timestamptz NOT NULL DEFAULT now(),
     closed_at      timestamptz,
+    search_text    text NOT NULL DEFAULT '',
     CONSTRAINT cases_closed_at_check CHECK ((status = 'closed') = (closed_at IS NOT NULL))
 );
 
--- The included columns let counts and workloads read the index alone.
+-- Open cases lie scattered among the closed ones, so a store's lists, searches, counts and
+-- workloads read this index alone. It must include every column that they use.
 CREATE INDEX cases_open_by_store_idx ON cases (store_id, created_at DESC, id DESC)
-    INCLUDE (status, assignee_id, follow_up_date) WHERE status <> 'closed';
+    INCLUDE (
+        assignee_id, customer_id, created_by, case_number, updated_at, follow_up_date, closed_at,
+        status, search_text, type, category, priority, title
+    ) WHERE status <> 'closed';
+
+-- An index-only scan still reads the table pages that changed after the last vacuum.
+ALTER TABLE cases SET (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
 
 CREATE INDEX cases_open_by_assignee_idx ON cases (assignee_id, store_id, created_at DESC, id DESC)
     INCLUDE (status, follow_up_date) WHERE status <> 'closed';

@@ -1,9 +1,3 @@
-ALTER TABLE cases ADD COLUMN search_text text NOT NULL DEFAULT '';
-
--- Every search reads the whole pending list, so it is kept far below the default of 4 MB.
-CREATE INDEX cases_open_search_idx ON cases USING gin (store_id, search_text gin_trgm_ops)
-    WITH (gin_pending_list_limit = 256) WHERE status <> 'closed';
-
 -- Applied to both the stored text and the search pattern.
 CREATE FUNCTION normalize_search_text(input text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
     SELECT translate(lower(input), '०१२३४५६७८९', '0123456789');
@@ -52,6 +46,3 @@ $$;
 CREATE TRIGGER refresh_case_search_text AFTER UPDATE ON customers
     FOR EACH ROW WHEN (NEW.name <> OLD.name OR NEW.mobile <> OLD.mobile)
     EXECUTE FUNCTION refresh_case_search_text();
-
-UPDATE cases SET search_text = build_search_text(case_number, title, customers.name, customers.mobile)
-FROM customers WHERE customers.id = cases.customer_id;

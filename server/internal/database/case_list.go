@@ -32,6 +32,7 @@ type CaseSummary struct {
 	ClosedAt       *time.Time
 }
 
+// Each of these columns of cases must also be in cases_open_by_store_idx.
 const caseSummaryColumns = `
 	cases.id, cases.case_number, cases.store_id, cases.customer_id, customers.name, customers.mobile,
 	cases.type, cases.category, cases.priority, cases.title, cases.status,
@@ -96,7 +97,8 @@ func (f CaseFilter) buildConditions() *conditions {
 		where.add("follow_up_date <= %s", *f.LatestFollowUpDate)
 	}
 	if f.SearchPatterns != nil {
-		where.addAlternatives("search_text LIKE normalize_search_text(%s)", f.SearchPatterns)
+		// The subquery normalizes a pattern once, and not for each row.
+		where.addAlternatives("search_text LIKE (SELECT normalize_search_text(%s))", f.SearchPatterns)
 	}
 	return where
 }
@@ -116,12 +118,7 @@ func (db *DB) ListCases(
 		JOIN customers ON customers.id = cases.customer_id
 		ORDER BY cases.created_at DESC, cases.id DESC`
 
-	arguments := where.arguments
-	if filter.SearchPatterns != nil {
-		// The best index depends on how rare the text is, so a search is planned each time.
-		arguments = append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)
-	}
-	rows, err := db.Pool.Query(ctx, query, arguments...)
+	rows, err := db.Pool.Query(ctx, query, where.arguments...)
 	if err != nil {
 		return pagination.Page[CaseSummary]{}, err
 	}

@@ -62,7 +62,7 @@ func (db *DB) GetSchemaVersion(ctx context.Context) (int, error) {
 	return version, nil
 }
 
-// checkLocale refuses a database in which pg_trgm would index no Devanagari text. The locale is
+// checkLocale refuses a database in which lower() converts only ASCII letters. The locale is
 // fixed when a database is created, so this runs before any data exists.
 func (db *DB) checkLocale(ctx context.Context) error {
 	const query = `SELECT pg_encoding_to_char(encoding), datctype FROM pg_database WHERE datname = current_database()`
@@ -71,7 +71,7 @@ func (db *DB) checkLocale(ctx context.Context) error {
 		return fmt.Errorf("read database locale: %w", err)
 	}
 	if encoding != "UTF8" || locale == "C" || locale == "POSIX" {
-		return fmt.Errorf("database has encoding %s and LC_CTYPE %s, which cannot search Devanagari: create it with "+
+		return fmt.Errorf("database has encoding %s and LC_CTYPE %s, which cannot search all Unicode text: create it with "+
 			"TEMPLATE template0 ENCODING 'UTF8' and a UTF-8 LOCALE such as 'C.UTF-8'", encoding, locale)
 	}
 	return nil

@@ -64,12 +64,12 @@ func TestMigrateNeedsNoSuperuser(t *testing.T) {
 	assert.NoError(t, databasetest.Open(t, ownerURL.String()).Migrate(t.Context()))
 }
 
-func TestMigrateRefusesDatabaseThatCannotSearchDevanagari(t *testing.T) {
+func TestMigrateRefusesDatabaseThatCannotSearchUnicodeText(t *testing.T) {
 	t.Parallel()
 	for _, encoding := range []string{"'UTF8'", "'SQL_ASCII'"} {
 		db := databasetest.Open(t, databasetest.CreateEmpty(t, "TEMPLATE template0 LOCALE 'C' ENCODING", encoding))
 
-		assert.ErrorContains(t, db.Migrate(t.Context()), "cannot search Devanagari")
+		assert.ErrorContains(t, db.Migrate(t.Context()), "cannot search all Unicode text")
 	}
 }
 

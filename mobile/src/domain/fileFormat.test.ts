@@ -1,12 +1,11 @@
 import { formatFileSize, shortenFileName } from './fileFormat';
 
 test.each([
-  ['receipt.pdf', 'receipt.pdf'],
-  ['receipt-1.pdf', 'receip….pdf'],
-  ['receipt-without-extension', 'receipt-wi…'],
-  ['👍👍👍👍👍👍👍👍.png', '👍👍👍👍👍👍….png'],
-])('shortenFileName limits %s to 11 code points', (fileName, expectedName) => {
-  expect(shortenFileName(fileName, 11)).toBe(expectedName);
+  ['receipt-0001.pdf', 'receipt-0001.pdf'],
+  ['receipt-00001.pdf', 'recei…-00001.pdf'],
+  [`${'👍'.repeat(13)}.png`, `${'👍'.repeat(5)}…${'👍'.repeat(6)}.png`],
+])('shortenFileName limits %s to 16 code points', (fileName, expectedName) => {
+  expect(shortenFileName(fileName, 16)).toBe(expectedName);
 });
 
 test.each([

@@ -1,11 +1,12 @@
 const bytesPerKilobyte = 1024;
+const keptSuffixLength = 10;
 
-/** Limits `fileName` to `maxLength` code points, and keeps its extension. */
+/** Limits `fileName` to `maxLength` code points, and keeps its end for the extension. */
 export function shortenFileName(fileName: string, maxLength: number): string {
   const codePoints = Array.from(fileName);
   if (codePoints.length <= maxLength) return fileName;
-  const suffix = `…${/\.\w{1,10}$/.exec(fileName)?.[0] ?? ''}`;
-  return codePoints.slice(0, maxLength - suffix.length).join('') + suffix;
+  const prefix = codePoints.slice(0, maxLength - keptSuffixLength - 1);
+  return [...prefix, '…', ...codePoints.slice(-keptSuffixLength)].join('');
 }
 
 /** Returns a name that fits within a sentence. */

@@ -21,7 +21,7 @@ export const uploads = {
   noteRefused: 'This note wasn’t sent',
   fileRefused: '{{fileName}} wasn’t sent',
   fileMissing: 'The file is no longer on this phone.',
-  retryScheduled: 'Not sent yet. Trying again soon.',
+  retryScheduled: 'Not sent yet',
   removalPending: 'Discarded files will be removed from the case once you’re connected.',
   openFailed: 'Couldn’t open {{fileName}}. {{reason}}',
   share: 'Share',

@@ -24,7 +24,7 @@ export const uploads: Translation<typeof source> = {
   noteRefused: 'यह नोट नहीं भेजा जा सका',
   fileRefused: '{{fileName}} नहीं भेजी जा सकी',
   fileMissing: 'यह फ़ाइल अब इस फ़ोन में नहीं है।',
-  retryScheduled: 'अभी नहीं गया। थोड़ी देर में फिर कोशिश होगी।',
+  retryScheduled: 'अभी भेजा नहीं जा सका',
   removalPending: 'हटाई गई फ़ाइलें नेटवर्क आने पर केस से भी हट जाएँगी।',
   openFailed: '{{fileName}} नहीं खुल सकी। {{reason}}',
   share: 'शेयर करें',

@@ -26,7 +26,8 @@ interface CaseTimelineProps {
 
 const renderEntry: ListRenderItem<TimelineEntry> = ({ item }) => <TimelineRow entry={item} />;
 const getEntryKey = (entry: TimelineEntry) => entry.key;
-const getEntryType = (entry: TimelineEntry) => entry.type;
+const getEntryType = (entry: TimelineEntry) =>
+  entry.type === 'note' ? (entry.note?.kind ?? 'comment') : entry.type;
 
 /** The scrolling content of Case Detail: `header`, and then the notes, newest first. */
 export function CaseTimeline({

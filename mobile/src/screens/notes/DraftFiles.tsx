@@ -28,14 +28,16 @@ export function DraftFiles({ files, onRemove }: DraftFilesProps) {
           <Icon name={getFileIcon(mime)} size={24} />
         )}
       </View>
-      <View accessible style={styles.texts}>
-        <Text variant="labelSmall" numberOfLines={1} ellipsizeMode="middle">
-          {name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatFileSize(sizeBytes)}
-        </Text>
-      </View>
+      {!isImageMime(mime) && (
+        <View accessible style={styles.texts}>
+          <Text variant="labelSmall" numberOfLines={1} ellipsizeMode="middle">
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatFileSize(sizeBytes)}
+          </Text>
+        </View>
+      )}
       <IconButton
         icon="close"
         color="textSecondary"

@@ -208,7 +208,7 @@ describe('attaching', () => {
     await chooseFiles(app, buildLocalFile({ name: `${'x'.repeat(300)}.pdf` }));
     await pressControl('Send note');
     expect(await listServerNotes(app)).toMatchObject([
-      { attachments: [{ file_name: `${'x'.repeat(250)}….pdf` }] },
+      { attachments: [{ file_name: `${'x'.repeat(244)}…xxxxxx.pdf` }] },
     ]);
   });
 

@@ -28,6 +28,11 @@ export function NoteComposer({ caseId, caseNumber }: { caseId: string; caseNumbe
     inputRef.current?.focus();
   }
 
+  function sendNote() {
+    setIsEditing(false);
+    composer.sendNote();
+  }
+
   return (
     <BottomBar>
       {composer.errors.map((message) => (
@@ -72,7 +77,7 @@ export function NoteComposer({ caseId, caseNumber }: { caseId: string; caseNumbe
             variant={composer.isSendable ? 'primary' : 'tonal'}
             accessibleName={t('notes.send')}
             disabled={!composer.isSendable}
-            onPress={composer.sendNote}
+            onPress={sendNote}
           />
         </View>
       </View>

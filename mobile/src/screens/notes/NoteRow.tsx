@@ -49,7 +49,7 @@ export function NoteRow({ entry }: { entry: TimelineEntry & { type: 'note' } }) 
     <TimelineRail marker={avatar}>
       <Card style={styles.card}>
         <View accessible style={styles.header}>
-          <Text variant="label" style={styles.author}>
+          <Text variant="label" numberOfLines={2} style={styles.author}>
             {author}
           </Text>
           {note ? (

@@ -17,12 +17,13 @@ export function ImageTile({ file }: { file: NoteFile }) {
   const { fontScale } = useWindowDimensions();
   const { status, controlProps } = useFileControl(file);
   // The local image stays beneath the thumbnail, so the tile is not blank while that loads.
-  const [localPath] = useState(file.queuedFile?.relativePath);
+  const [initialPath] = useState(file.queuedFile?.relativePath);
+  const localPath = file.queuedFile?.relativePath ?? initialPath;
   const width = tileWidth * Math.min(fontScale, maxFontScale);
   return (
     <Touchable {...controlProps} style={[styles.tile, { width }]}>
       <View style={styles.preview}>
-        {localPath !== undefined && <LocalImage relativePath={localPath} />}
+        {localPath !== undefined && <LocalImage key={localPath} relativePath={localPath} />}
         {file.attachment?.has_thumbnail && (
           <AttachmentImage
             attachmentId={file.attachment.id}

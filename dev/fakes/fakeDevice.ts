@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { LocalFile } from '../../mobile/src/domain/localFile';
-import type { DeviceServices } from '../../mobile/src/services/device/deviceServices';
-import type { NetworkMonitor } from '../../mobile/src/services/device/networkMonitor';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeFileStorage } from './fakeFileStorage';
 import { MemoryStorage } from './MemoryStorage';
+import type { LocalFile } from '../../mobile/src/domain/localFile';
+import type { DeviceServices } from '../../mobile/src/services/device/deviceServices';
+import type { NetworkMonitor } from '../../mobile/src/services/device/networkMonitor';
 
 /** A phone for Jest tests. Its storage outlives a restart of the app. */
 export function createFakeDevice(networkMonitor: NetworkMonitor) {

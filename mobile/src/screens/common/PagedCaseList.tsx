@@ -47,6 +47,7 @@ export function PagedCaseList({
   const refreshControl = useRefreshControl(onRefresh);
   const requestNextPage = useNextPageRequest(query, query.data?.length ?? 0);
   const items = useMemo<ListItem[]>(() => (cases?.length ? [topSpacer, ...cases] : []), [cases]);
+  const isLoadingFirstPage = cases === undefined && query.isFetching;
   useScrollToTop(listRef);
 
   return (
@@ -75,6 +76,7 @@ export function PagedCaseList({
         onEndReached={requestNextPage}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
+        scrollEnabled={!isLoadingFirstPage}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}

@@ -22,7 +22,7 @@ export function findLayoutProblems(excludedSelector: string): string[] {
 
     const { left, right, width, height } = element.getBoundingClientRect();
     const isControl = element.matches(controlSelector);
-    const isText = [...element.childNodes].some((node) => node instanceof Text);
+    const isText = Array.from(element.childNodes).some((node) => node instanceof Text);
     if (!isControl && !isText) continue;
 
     const description = `${element.role ?? element.localName} "${getName(element).slice(0, 60)}"`;

@@ -112,7 +112,7 @@ describe('opening', () => {
     await pressControl('Send note');
     expect(screen.getByText('बिल 50%.pdf')).toBeVisible();
     await pressControl('बिल 50%.pdf, Uploaded');
-    expect(app.device.sharing.shareFile.mock.calls).toMatchObject([[{ name: 'बिल 50%.pdf' }]]);
+    expect(app.device.sharing.openFile.mock.calls).toMatchObject([[{ name: 'बिल 50%.pdf' }]]);
   });
 
   test('a download shows its progress', async () => {
@@ -139,7 +139,7 @@ describe('opening', () => {
   test('an image without a thumbnail opens through the system', async () => {
     const app = await launchWithUploadedFile({ name: 'jar.heic', mime: 'image/heic' });
     await pressControl('jar.heic, Uploaded');
-    expect(app.device.sharing.shareFile.mock.calls).toMatchObject([[{ name: 'jar.heic' }]]);
+    expect(app.device.sharing.openFile.mock.calls).toMatchObject([[{ name: 'jar.heic' }]]);
   });
 
   test('a queued file opens offline', async () => {
@@ -148,7 +148,7 @@ describe('opening', () => {
     await chooseFiles(app, buildLocalFile());
     await pressControl('Send note');
     await pressControl('bill.pdf, Pending');
-    expect(app.device.sharing.shareFile.mock.calls).toMatchObject([[{ name: 'bill.pdf' }]]);
+    expect(app.device.sharing.openFile.mock.calls).toMatchObject([[{ name: 'bill.pdf' }]]);
   });
 });
 

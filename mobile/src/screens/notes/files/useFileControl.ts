@@ -21,16 +21,16 @@ export function useFileControl(file: NoteFile) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { uploadQueue } = useSession();
-  const shareFile = useFileSharing();
+  const openDocument = useFileSharing('openFile');
   const openSheet = useOpenNoteSheet();
   const isOnline = useIsOnline();
   const taskStatus = useTaskStatus(queuedFile?.relativePath);
   const [downloadProgress, setDownloadProgress] = useState<number>();
 
-  const sharing = useAction(async (source: FileSource) => {
+  const openAction = useAction(async (source: FileSource) => {
     try {
       if ('attachment' in source) setDownloadProgress(0);
-      await shareFile(source, setDownloadProgress);
+      await openDocument(source, setDownloadProgress);
     } catch (error) {
       const values = { fileName: formatFileName(name), reason: describeError(t, error) };
       showToast({ icon: 'error', message: t('uploads.openFailed', values) });
@@ -50,7 +50,7 @@ export function useFileControl(file: NoteFile) {
 
   function openFile(source: FileSource) {
     if (hasImagePreview(file)) navigation.navigate('ImageViewer', source);
-    else sharing.start(source);
+    else openAction.start(source);
   }
 
   function handlePress() {

@@ -2,7 +2,7 @@ import { countCodePoints, normalizeText } from './text';
 
 const maxNoteLength = 2000;
 export const maxAttachmentCount = 5;
-export const maxAttachmentBytes = 10 * 1024 * 1024;
+const maxAttachmentBytes = 10 * 1024 * 1024;
 export const maxFileNameLength = 255;
 
 export type FileRefusalReason = 'empty' | 'too_large' | 'too_many' | 'not_stored';

@@ -18,14 +18,11 @@ import (
 
 const headerSearchBytes = 256 << 10
 
-var delimiters = []rune{',', ';', '\t', '|'}
+var delimiters = []byte{',', ';', '\t', '|'}
 
 type csvReader struct {
 	parser *csv.Reader
 	header header
-
-	firstLineNumber int
-	firstCellCount  int
 }
 
 // openCSV selects the delimiter with which the start of source contains the header.
@@ -64,9 +61,9 @@ func replaceCarriageReturn(character rune) rune {
 }
 
 // newCSVReader leaves LazyQuotes off, because with it an unclosed quote silently consumes later rows.
-func newCSVReader(text io.Reader, delimiter rune) *csvReader {
-	parser := csv.NewReader(text)
-	parser.Comma = delimiter
+func newCSVReader(text io.Reader, delimiter byte) *csvReader {
+	parser := csv.NewReader(&quotePaddingRemover{source: text, delimiter: delimiter})
+	parser.Comma = rune(delimiter)
 	parser.FieldsPerRecord = -1
 	parser.ReuseRecord = true
 	// With tabs, this option would also skip empty values.
@@ -106,20 +103,20 @@ func (r *csvReader) readRecord() (record, error) {
 	return result, nil
 }
 
-// checkCellCount detects an unquoted delimiter, with which the price 1,499 would be read as 1.
-// Trailing delimiters pass if every row has them.
+// checkCellCount detects a missing value, and an unquoted delimiter, with which the price 1,499
+// would be read as 1. Trailing delimiters pass if the last column is validated, because a shifted
+// value is then either refused in that column or pushed beyond it.
 func (r *csvReader) checkCellCount(cells []string, lineNumber int) error {
-	cellCount := max(len(cells), len(r.header))
-	if cellCount > len(r.header) && slices.ContainsFunc(cells[len(r.header):], hasText) {
+	columnCount := len(r.header)
+	if len(cells) < columnCount {
+		return newLineError(lineNumber, "the row has %d values but the header has %d: write %q for each empty value",
+			len(cells), columnCount, r.parser.Comma)
+	}
+	extraCells := cells[columnCount:]
+	isLastColumnValidated := slices.Contains(columnNames, r.header[columnCount-1])
+	if len(extraCells) > 0 && (!isLastColumnValidated || slices.ContainsFunc(extraCells, hasText)) {
 		return newLineError(lineNumber, "the row has %d values but the header has %d: quote each value that contains %q",
-			cellCount, len(r.header), r.parser.Comma)
-	}
-	if r.firstLineNumber == 0 {
-		r.firstLineNumber, r.firstCellCount = lineNumber, cellCount
-	}
-	if cellCount != r.firstCellCount {
-		return newLineError(lineNumber, "the row has %d values but line %d has %d: quote each value that contains %q",
-			len(cells), r.firstLineNumber, r.firstCellCount, r.parser.Comma)
+			len(cells), columnCount, r.parser.Comma)
 	}
 	return nil
 }

@@ -66,8 +66,9 @@ func TestCSVVariantReadsLikeTheCleanFile(t *testing.T) {
 		"trailing delimiters":   strings.NewReplacer("499.50", "499.50,", "123499", "123499,").Replace(cleanCSV),
 		"lower-case SKU":        strings.Replace(cleanCSV, "TEA250", "tea250", 1),
 		"formatted price":       strings.Replace(cleanCSV, "123499", `"₹1,23,499.00"`, 1),
+		"spaces around quotes":  strings.Replace(cleanCSV, "123499", ` "1,23,499"  `, 1),
 		"other columns": "Name,Notes,MRP,Sku,EAN\n" +
-			"असम चाय,\"two\nlines\",499.5,TEA250,8901234567890\nTelevision,,123499,TV43\n",
+			"असम चाय,\"two\nlines\",499.5,TEA250,8901234567890\nTelevision,,123499,TV43,\n",
 	}
 	for name, content := range variants {
 		t.Run(name, func(t *testing.T) {
@@ -91,7 +92,8 @@ func TestInvalidCSVRowIsReportedWithLineAndCause(t *testing.T) {
 		"A1,,,10":                 "name is required",
 		"A1,,#N/A,10":             "name is the formula error #N/A",
 		"A1,,Caf\xe9,10":          `"Caf\xe9" is not valid Unicode`,
-		"A1,,Tea":                 "mrp is required",
+		"A1,,Tea":                 "the row has 3 values but the header has 4",
+		"A1,,Tea,":                "mrp is required",
 		"A1,,Tea,1.250":           `mrp "1.250" is ambiguous`,
 		"A1,,Tea,1,499":           "the row has 5 values but the header has 4",
 		"A1,,\"Tea,10\nA2,,Oil,5": `extraneous or missing " in quoted-field`,
@@ -124,9 +126,18 @@ func TestInvalidCSVLayoutIsReported(t *testing.T) {
 }
 
 func TestUnquotedPriceThatShiftsIntoAnEmptyColumnIsReported(t *testing.T) {
-	_, err := readCSV(t, "sku,ean,name,mrp,notes\nA1,,Tea,10,\nA2,,Kettle,1,499,\n")
+	for _, lastColumnName := range []string{"notes", ""} {
+		_, err := readCSV(t, "sku,ean,name,mrp,"+lastColumnName+"\nA2,,Kettle,1,499,\n")
 
-	assert.ErrorContains(t, err, "line 3: the row has 6 values but line 2 has 5")
+		assert.ErrorContains(t, err, "line 2: the row has 6 values but the header has 5")
+	}
+}
+
+func TestSpaceAfterAnEscapedQuoteIsKept(t *testing.T) {
+	rows, err := readCSV(t, `All 43" models`+"\n"+csvHeader+`TV43,,"TV 43"" , LED" ,10`)
+
+	require.NoError(t, err)
+	assert.Equal(t, `TV 43" , LED`, rows[0].name)
 }
 
 func TestUnpairedUTF16SurrogateIsReported(t *testing.T) {

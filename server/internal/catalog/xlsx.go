@@ -14,8 +14,8 @@ import (
 const spreadsheetPrecision = 15
 
 var (
-	// storedFloatPattern matches numbers as programs store them: 1001.0, 499.98999999999995, 8.901030865275E12.
-	storedFloatPattern = regexp.MustCompile(`^\d+\.(0|\d{8,}|\d+[Ee][+-]?\d+)$`)
+	// storedFloatPattern matches numbers as programs store them: 1001.0, 499.98999999999995, 8.901030865275E12, 1E+5.
+	storedFloatPattern = regexp.MustCompile(`^\d+(\.0|\.\d{8,}|\.\d+[Ee][+-]?\d+|[Ee][+-]0?\d)$`)
 	// lostDigitsPattern matches codes that a spreadsheet has rounded, either for display (8.90123E+12)
 	// or because they exceed spreadsheetPrecision.
 	lostDigitsPattern = regexp.MustCompile(`^\d\.(\d{1,5}[Ee]\+?1[1-4]|\d+[Ee]\+?(1[5-9]|[2-9]\d))$`)

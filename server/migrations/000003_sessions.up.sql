@@ -45,3 +45,14 @@ CREATE TRIGGER notify_access_change AFTER DELETE ON sessions
 
 CREATE TRIGGER notify_access_change AFTER DELETE OR UPDATE OF store_id, active ON staff_profiles
     FOR EACH ROW EXECUTE FUNCTION notify_access_change('id');
+
+-- Without this, reactivating a person would sign their old phones in again.
+CREATE FUNCTION revoke_sessions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM sessions WHERE account_id = OLD.id;
+    RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER revoke_sessions AFTER UPDATE OF active ON staff_profiles
+    FOR EACH ROW WHEN (OLD.active <> NEW.active) EXECUTE FUNCTION revoke_sessions();

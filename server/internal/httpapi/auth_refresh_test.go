@@ -121,7 +121,9 @@ func TestRefreshWithoutProfileGetsNoStore(t *testing.T) {
 func TestSessionStoresOnlyHashesOfRecentTokens(t *testing.T) {
 	t.Parallel()
 	agent := signInAgent(t)
-	current := agent.refreshTokens(agent.refreshTokens(agent.tokens))
+	previous := agent.refreshTokens(agent.tokens)
+	agent.server.advanceClock(time.Hour)
+	current := agent.refreshTokens(previous)
 	agent.server.advanceClock(31 * day)
 
 	successor := agent.refreshTokens(current)
@@ -130,4 +132,25 @@ func TestSessionStoresOnlyHashesOfRecentTokens(t *testing.T) {
 		FROM refresh_tokens JOIN sessions ON sessions.id = session_id WHERE account_id = $1`, agent.ID)
 	currentHash, successorHash := sha256.Sum256([]byte(current.RefreshToken)), sha256.Sum256([]byte(successor.RefreshToken))
 	assert.ElementsMatch(t, [][]byte{currentHash[:], successorHash[:]}, storedHashes)
+}
+
+func TestReuseOfLongIdleTokenRevokesSession(t *testing.T) {
+	t.Parallel()
+	agent := signInAgent(t)
+	agent.server.advanceClock(60 * day)
+	latest := agent.refreshTokens(agent.refreshTokens(agent.tokens))
+
+	agent.postRefresh(agent.tokens).requireError(http.StatusUnauthorized, "invalid_token")
+
+	agent.postRefresh(latest).requireError(http.StatusUnauthorized, "invalid_token")
+}
+
+func TestReactivationRestoresNoSession(t *testing.T) {
+	t.Parallel()
+	agent := signInAgent(t)
+
+	agent.server.execSQL("UPDATE staff_profiles SET active = false WHERE id = $1", agent.ID)
+	agent.server.execSQL("UPDATE staff_profiles SET active = true WHERE id = $1", agent.ID)
+
+	agent.postRefresh(agent.tokens).requireError(http.StatusUnauthorized, "invalid_token")
 }

@@ -18,6 +18,9 @@ import (
 
 const closeStatusUnauthorized websocket.StatusCode = 4401
 
+// The database announces every change of access except the expiry of an idle session.
+const heartbeatsPerExpiryCheck = 30
+
 var errStoreChanged = apperror.New(apperror.InvalidToken, "the user's store changed")
 
 func (s *server) streamEvents(w http.ResponseWriter, r *http.Request) {
@@ -73,6 +76,8 @@ func (e *eventStream) forwardEvents(ctx context.Context) error {
 	}
 	heartbeats := time.NewTicker(e.server.options.HeartbeatInterval)
 	defer heartbeats.Stop()
+	expiryChecks := time.NewTicker(heartbeatsPerExpiryCheck * e.server.options.HeartbeatInterval)
+	defer expiryChecks.Stop()
 
 	err := e.sendEvents(ctx, event.Event{Type: event.TypeReady})
 	for err == nil {
@@ -80,6 +85,8 @@ func (e *eventStream) forwardEvents(ctx context.Context) error {
 		case <-ctx.Done():
 			err = ctx.Err()
 		case <-e.subscription.AccessChanges():
+			err = e.checkAccess(ctx)
+		case <-expiryChecks.C:
 			err = e.checkAccess(ctx)
 		case <-heartbeats.C:
 			err = e.sendEvents(ctx, event.Event{Type: event.TypeHeartbeat})
@@ -104,7 +111,7 @@ func (e *eventStream) checkAccess(ctx context.Context) error {
 }
 
 func (e *eventStream) sendEvents(ctx context.Context, events ...event.Event) error {
-	// select has no priorities, and no event may overtake the access change that preceded it.
+	// select has no priorities, and no event may be sent before the access change that preceded it.
 	select {
 	case <-e.subscription.AccessChanges():
 		if err := e.checkAccess(ctx); err != nil {
@@ -130,6 +137,6 @@ func (e *eventStream) close(cause error) {
 	case errors.Is(cause, event.ErrShutdown):
 		status = websocket.StatusGoingAway
 	}
-	// Close fails only if the client is already gone.
+	// Close fails only if the client has disconnected.
 	_ = e.connection.Close(status, "")
 }

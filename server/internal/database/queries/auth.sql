@@ -56,11 +56,16 @@ INSERT INTO refresh_tokens (token_hash, session_id, parent_hash, created_at)
 VALUES (@token_hash, @session_id, @parent_hash, @created_at);
 
 -- name: DeleteSupersededRefreshTokens :exec
+-- The newest old token is kept, because a phone that was idle may have only just replaced it.
 DELETE FROM refresh_tokens
-WHERE session_id = @session_id
-    AND created_at < @created_before
-    AND token_hash <> @current_token_hash
-    AND parent_hash IS DISTINCT FROM @current_token_hash;
+WHERE refresh_tokens.session_id = @session_id
+    AND refresh_tokens.created_at < (
+        SELECT max(old_tokens.created_at)
+        FROM refresh_tokens AS old_tokens
+        WHERE old_tokens.session_id = @session_id AND old_tokens.created_at < @created_before
+    )
+    AND refresh_tokens.token_hash <> @current_token_hash
+    AND refresh_tokens.parent_hash IS DISTINCT FROM @current_token_hash;
 
 -- name: DeleteSessionByToken :exec
 DELETE FROM sessions WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = @token_hash);

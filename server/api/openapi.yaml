@@ -899,6 +899,7 @@ components:
           description: Any text, so that a draft stays valid after the category list changes.
         priority: { $ref: '#/components/schemas/CasePriority' }
         description: { type: string, maxLength: 2000 }
+        follow_up_date: { type: string, nullable: true, description: YYYY-MM-DD. }
     CasePatch:
       x-go-type: cases.Patch
       type: object

@@ -1,1 +1,2 @@
+DROP VIEW nonempty_comments;
 DROP TABLE attachments, case_notes;

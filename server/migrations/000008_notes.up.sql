@@ -41,3 +41,9 @@ CREATE TABLE attachments (
 
 CREATE INDEX attachments_by_note_idx ON attachments (note_id, sequence_number);
 CREATE INDEX attachments_pending_idx ON attachments (created_at) WHERE upload_state = 'pending';
+
+-- The notes that allow a case to be resolved. A comment is empty once its only file is discarded.
+CREATE VIEW nonempty_comments AS
+SELECT case_id
+FROM case_notes
+WHERE kind = 'comment' AND (body <> '' OR EXISTS (SELECT FROM attachments WHERE note_id = case_notes.id));

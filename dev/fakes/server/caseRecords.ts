@@ -73,7 +73,9 @@ export function getFollowUpState(
 }
 
 export function hasComment(record: CaseRecord): boolean {
-  return record.notes.some((note) => note.kind === 'comment');
+  return record.notes.some(
+    (note) => note.kind === 'comment' && (note.body !== '' || note.attachments.length > 0),
+  );
 }
 
 export function buildCaseSummary(context: RequestContext, record: CaseRecord): CaseSummary {

@@ -6,6 +6,8 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
+	"strings"
 
 	"github.com/h2non/filetype"
 
@@ -16,6 +18,9 @@ import (
 
 // ErrStorage wraps a failure of the attachment directory, such as a full disk or a lost mount.
 var ErrStorage = errors.New("attachment storage failed")
+
+// signatureBytes is the length of the prefix that filetype needs for Office documents.
+const signatureBytes = 8192
 
 type storedFile struct {
 	storagePath  string
@@ -59,8 +64,7 @@ func checkSize(sizeBytes, declaredSizeBytes int) error {
 }
 
 func (s *Service) commitFile(ctx context.Context, staged *filestore.StagedFile) (storedFile, error) {
-	// Text formats such as HTML and SVG have no signature, so they get unknownMime.
-	fileType, err := filetype.MatchReader(staged.NewReader())
+	mime, err := detectMime(staged.NewReader())
 	if err != nil {
 		return storedFile{}, fmt.Errorf("detect file type: %w", err)
 	}
@@ -76,8 +80,21 @@ func (s *Service) commitFile(ctx context.Context, staged *filestore.StagedFile) 
 	}
 	return storedFile{
 		storagePath:  storagePath,
-		mime:         cmp.Or(fileType.MIME.Value, unknownMime),
+		mime:         mime,
 		sizeBytes:    int(staged.SizeBytes),
 		hasThumbnail: len(thumbnail) > 0,
 	}, nil
+}
+
+// detectMime reports all text as text/plain, so that a browser renders neither HTML nor SVG.
+func detectMime(content io.Reader) (string, error) {
+	prefix, err := io.ReadAll(io.LimitReader(content, signatureBytes))
+	if err != nil {
+		return "", err
+	}
+	fileType, err := filetype.Match(prefix)
+	if fileType == filetype.Unknown && strings.HasPrefix(http.DetectContentType(prefix), "text/") {
+		return "text/plain", err
+	}
+	return cmp.Or(fileType.MIME.Value, unknownMime), err
 }

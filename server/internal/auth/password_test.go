@@ -13,7 +13,7 @@ import (
 
 func TestUnknownEmailIsComparedAtTheCostOfStoredHashes(t *testing.T) {
 	t.Parallel()
-	service, err := NewService(nil, make([]byte, minSecretBytes), time.Now)
+	service, err := NewService(nil, make([]byte, 32), time.Now)
 	require.NoError(t, err)
 
 	actualCost, err := bcrypt.Cost([]byte(service.dummyHash))

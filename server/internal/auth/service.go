@@ -3,7 +3,6 @@ package auth
 
 import (
 	"context"
-	"fmt"
 	"runtime"
 	"time"
 
@@ -14,8 +13,6 @@ import (
 	"tillside/internal/database"
 	"tillside/internal/database/sqlc"
 )
-
-const minSecretBytes = 32
 
 var (
 	errInvalidCredentials = apperror.New(apperror.InvalidCredentials, "email or password is incorrect")
@@ -53,9 +50,6 @@ type Service struct {
 
 // NewService returns a Service that signs access tokens with jwtSecret.
 func NewService(db *database.DB, jwtSecret []byte, now func() time.Time) (*Service, error) {
-	if len(jwtSecret) < minSecretBytes {
-		return nil, fmt.Errorf("JWT secret must have at least %d bytes, got %d", minSecretBytes, len(jwtSecret))
-	}
 	dummyHash, err := getDummyHash()
 	if err != nil {
 		return nil, err

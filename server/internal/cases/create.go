@@ -27,12 +27,13 @@ const (
 
 // NewCase holds the values of the case form.
 type NewCase struct {
-	CustomerID  validation.Field[string] `json:"customer_id"`
-	Type        validation.Field[string] `json:"type"`
-	Title       validation.Field[string] `json:"title"`
-	Category    validation.Field[string] `json:"category"`
-	Priority    validation.Field[string] `json:"priority"`
-	Description validation.Field[string] `json:"description"`
+	CustomerID   validation.Field[string] `json:"customer_id"`
+	Type         validation.Field[string] `json:"type"`
+	Title        validation.Field[string] `json:"title"`
+	Category     validation.Field[string] `json:"category"`
+	Priority     validation.Field[string] `json:"priority"`
+	Description  validation.Field[string] `json:"description"`
+	FollowUpDate validation.Field[string] `json:"follow_up_date"`
 }
 
 // applyTo returns base with the fields that are present in the input, validated and normalized.
@@ -46,6 +47,9 @@ func (input NewCase) applyTo(base sqlc.Case, validator *validation.Validator) sq
 	base.Category = cmp.Or(category, defaultCategory)
 	base.Priority = validator.ReadEnum("priority", input.Priority.WithDefault(base.Priority), priorities)
 	base.Description = validator.ReadText("description", input.Description.OrStored(base.Description), 0, maxDescriptionLength)
+	if input.FollowUpDate.IsPresent {
+		base.FollowUpDate = validator.ReadNullableDate("follow_up_date", input.FollowUpDate)
+	}
 	return base
 }
 
@@ -58,6 +62,7 @@ func (s *Service) Create(ctx context.Context, actor auth.Actor, input NewCase, i
 		Key:       idempotency.ReadKey(&validator, idempotencyKey),
 		Values: []any{
 			"createCase", values.CustomerID, values.Type, values.Title, values.Category, values.Priority, values.Description,
+			values.FollowUpDate,
 		},
 	}
 	if err := validator.Err(); err != nil {
@@ -90,6 +95,7 @@ func (s *Service) insertCase(
 		Priority:       values.Priority,
 		Title:          values.Title,
 		Description:    values.Description,
+		FollowUpDate:   values.FollowUpDate,
 		IdempotencyKey: record.Key,
 		RequestHash:    record.RequestHash,
 	})

@@ -66,10 +66,25 @@ func (s *Service) AddProduct(
 			return s.saveAddition(ctx, actor, addition, record)
 		},
 		func(first idempotency.Result) (sqlc.CaseProduct, error) {
-			row, err := s.db.GetCaseProduct(ctx, sqlc.GetCaseProductParams{ID: first.ResourceID, StoreID: actor.StoreID})
-			return row, database.ReplaceNoRows(err, errProductRowNotFound)
+			return s.replayAddition(ctx, actor, addition, first.ResourceID)
 		},
 	)
+}
+
+// replayAddition returns the row of an addition that succeeded, even if it has since been removed.
+func (s *Service) replayAddition(
+	ctx context.Context, actor auth.Actor, addition productAddition, rowID uuid.UUID,
+) (sqlc.CaseProduct, error) {
+	row, err := s.db.GetCaseProduct(ctx, sqlc.GetCaseProductParams{ID: rowID, StoreID: actor.StoreID})
+	if !database.IsNoRows(err) {
+		return row, err
+	}
+	match, err := s.products.MatchCode(ctx, addition.code)
+	added := buildProductRow(addition, match)
+	return sqlc.CaseProduct{
+		ID: rowID, CaseID: added.CaseID, Code: added.Code, CodeKind: added.CodeKind,
+		ProductID: added.ProductID, Name: added.Name, Quantity: added.Quantity, UnitPrice: added.UnitPrice,
+	}, err
 }
 
 func (s *Service) saveAddition(

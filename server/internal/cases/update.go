@@ -19,11 +19,10 @@ const MaxNoteLength = 2000
 type Patch struct {
 	NewCase
 
-	UpdatedAt    validation.Field[string] `json:"updated_at"`
-	Status       validation.Field[string] `json:"status"`
-	Note         validation.Field[string] `json:"note"`
-	AssigneeID   validation.Field[string] `json:"assignee_id"`
-	FollowUpDate validation.Field[string] `json:"follow_up_date"`
+	UpdatedAt  validation.Field[string] `json:"updated_at"`
+	Status     validation.Field[string] `json:"status"`
+	Note       validation.Field[string] `json:"note"`
+	AssigneeID validation.Field[string] `json:"assignee_id"`
 }
 
 // revision is one change of a locked case.
@@ -40,9 +39,6 @@ func (p Patch) buildRevision(stored sqlc.Case) (revision, error) {
 	changed.Status = validator.ReadEnum("status", p.Status.OrStored(stored.Status), allStatuses)
 	if p.AssigneeID.IsPresent {
 		changed.AssigneeID = validator.ReadUUID("assignee_id", p.AssigneeID)
-	}
-	if p.FollowUpDate.IsPresent {
-		changed.FollowUpDate = validator.ReadNullableDate("follow_up_date", p.FollowUpDate)
 	}
 	comment := validator.ReadText("note", p.Note, 0, MaxNoteLength)
 	if err := validator.Err(); err != nil {

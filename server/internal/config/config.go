@@ -67,25 +67,25 @@ func LoadServer(environment Environment) (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
-	problems := []error{
+	validationErrors := []error{
 		validateAddress("LISTEN_ADDRESS", settings.ListenAddress),
 		validateAddress("METRICS_ADDRESS", settings.MetricsAddress),
 	}
 	if byteCount := len(settings.JWTSecret); byteCount < minJWTSecretBytes {
-		problems = append(problems, fmt.Errorf(
+		validationErrors = append(validationErrors, fmt.Errorf(
 			"JWT_SECRET must have at least %d bytes, got %d: generate one with `openssl rand -hex 32`", minJWTSecretBytes, byteCount))
 	}
 	if count := settings.DatabaseMaxConnections; count < 1 {
-		problems = append(problems, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least 1, got %d", count))
+		validationErrors = append(validationErrors, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least 1, got %d", count))
 	}
 	if (settings.TLSCertFile == "") != (settings.TLSKeyFile == "") {
-		problems = append(problems, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
+		validationErrors = append(validationErrors, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
 	}
 	for index, origin := range settings.CORSAllowedOrigins {
 		settings.CORSAllowedOrigins[index] = strings.TrimSpace(origin)
-		problems = append(problems, validateOrigin(settings.CORSAllowedOrigins[index]))
+		validationErrors = append(validationErrors, validateOrigin(settings.CORSAllowedOrigins[index]))
 	}
-	return settings, errors.Join(problems...)
+	return settings, errors.Join(validationErrors...)
 }
 
 func parseSettings[Settings any](environment Environment) (Settings, error) {

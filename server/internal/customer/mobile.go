@@ -2,6 +2,7 @@ package customer
 
 import (
 	"regexp"
+	"strings"
 
 	"tillside/internal/validation"
 )
@@ -28,6 +29,10 @@ func NormalizeMobile(input string) (mobile string, isValid bool) {
 func NormalizeMobileFragment(input string) (digits string, isValid bool) {
 	if mobile, isComplete := NormalizeMobile(input); isComplete {
 		return mobile, true
+	}
+	// "1.5" and "3/4" are sizes, not parts of a number.
+	if strings.ContainsAny(input, "./") {
+		return "", false
 	}
 	digits = fragmentPrefixPattern.ReplaceAllString(validation.NormalizeCode(input), "$1")
 	digits = separatorPattern.ReplaceAllString(digits, "")

@@ -22,8 +22,8 @@ import (
 var ErrNotFound = apperror.New(apperror.NotFound, "no customer has this id")
 
 var (
-	errStaleUpdate = apperror.New(apperror.StaleUpdate, "updated_at is not the customer's current version")
-	errMobileTaken = errors.New("mobile number is taken")
+	errStaleUpdate     = apperror.New(apperror.StaleUpdate, "updated_at is not the customer's current version")
+	errDuplicateMobile = errors.New("mobile number already exists")
 )
 
 // Service applies the customer rules.
@@ -83,11 +83,11 @@ func (s *Service) insertCustomer(ctx context.Context, customer sqlc.Customer, re
 			CreatedBy: customer.CreatedBy,
 		})
 		if err != nil {
-			return database.ReplaceNoRows(err, errMobileTaken)
+			return database.ReplaceNoRows(err, errDuplicateMobile)
 		}
 		return record.Store(ctx, queries, created.ID)
 	})
-	if errors.Is(err, errMobileTaken) {
+	if errors.Is(err, errDuplicateMobile) {
 		return sqlc.Customer{}, s.buildDuplicateError(ctx, customer.Mobile)
 	}
 	return created, err

@@ -25,7 +25,7 @@ type CaseDetail struct {
 const caseHeaderQuery = `SELECT ` + caseSummaryColumns + `,
 	cases.description,
 	(SELECT display_name FROM staff_profiles WHERE id = cases.created_by),
-	EXISTS (SELECT FROM case_notes WHERE case_id = cases.id AND kind = 'comment'),
+	EXISTS (SELECT FROM nonempty_comments WHERE case_id = cases.id),
 	customers.email, customers.city, customers.loyalty_id,
 	customers.created_by, customers.created_at, customers.updated_at
 	FROM cases JOIN customers ON customers.id = cases.customer_id

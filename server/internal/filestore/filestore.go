@@ -28,8 +28,6 @@ var (
 	ErrTooLarge = errors.New("file exceeds the size limit")
 	// ErrSourceRead wraps an error of the source reader, such as an interrupted upload.
 	ErrSourceRead = errors.New("read source")
-	// ErrNoSpace reports a full disk or an exhausted quota.
-	ErrNoSpace = errors.New("attachment directory has no free space")
 )
 
 // Store reads and writes the files of one attachment directory.
@@ -111,11 +109,4 @@ func (s *Store) removeIfOlder(entry fs.DirEntry, cutoff time.Time) (bool, error)
 
 func isNoSpace(err error) bool {
 	return errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT)
-}
-
-func wrapWriteError(operation string, err error) error {
-	if isNoSpace(err) {
-		return fmt.Errorf("%s: %w: %w", operation, ErrNoSpace, err)
-	}
-	return fmt.Errorf("%s: %w", operation, err)
 }

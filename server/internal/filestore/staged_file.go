@@ -23,11 +23,11 @@ type StagedFile struct {
 }
 
 // Stage streams source to a temporary file and syncs it. It leaves no file behind when it fails,
-// for example with ErrTooLarge, ErrSourceRead or ErrNoSpace.
+// for example with ErrTooLarge or ErrSourceRead.
 func (s *Store) Stage(source io.Reader, maxBytes int64) (*StagedFile, error) {
 	file, err := os.CreateTemp(s.temporaryDirectory, temporaryFilePattern)
 	if err != nil {
-		return nil, wrapWriteError("create temporary file", err)
+		return nil, fmt.Errorf("create temporary file: %w", err)
 	}
 	staged := &StagedFile{store: s, file: file}
 	if err := staged.writeContent(source, maxBytes); err != nil {
@@ -41,13 +41,13 @@ func (f *StagedFile) writeContent(source io.Reader, maxBytes int64) error {
 	hash := sha256.New()
 	sizeBytes, err := io.Copy(io.MultiWriter(f.file, hash), io.LimitReader(sourceReader{source}, maxBytes+1))
 	if err != nil {
-		return wrapWriteError("write temporary file", err)
+		return fmt.Errorf("write temporary file: %w", err)
 	}
 	if sizeBytes > maxBytes {
 		return fmt.Errorf("%w of %d bytes", ErrTooLarge, maxBytes)
 	}
 	if err := f.file.Sync(); err != nil {
-		return wrapWriteError("sync temporary file", err)
+		return fmt.Errorf("sync temporary file: %w", err)
 	}
 	f.SizeBytes = sizeBytes
 	f.digest = hex.EncodeToString(hash.Sum(nil))
@@ -66,7 +66,7 @@ func (f *StagedFile) Commit(thumbnail []byte) (string, error) {
 	destination := filepath.Join(f.store.directory, storagePath)
 
 	if err := os.MkdirAll(filepath.Dir(destination), directoryMode); err != nil {
-		return "", wrapWriteError("create shard directory", err)
+		return "", fmt.Errorf("create shard directory: %w", err)
 	}
 	if len(thumbnail) > 0 {
 		if err := f.store.writeThumbnail(destination+thumbnailSuffix, thumbnail); err != nil {
@@ -74,12 +74,12 @@ func (f *StagedFile) Commit(thumbnail []byte) (string, error) {
 		}
 	}
 	if err := os.Rename(f.file.Name(), destination); err != nil {
-		return "", wrapWriteError("rename temporary file", err)
+		return "", fmt.Errorf("rename temporary file: %w", err)
 	}
 	// The parents are synced too, because the shard directory may be new.
 	for _, directory := range []string{shardPath, layoutVersion, "."} {
 		if err := syncDirectory(filepath.Join(f.store.directory, directory)); err != nil {
-			return "", wrapWriteError("sync directory", err)
+			return "", fmt.Errorf("sync directory: %w", err)
 		}
 	}
 	return storagePath, nil
@@ -99,7 +99,7 @@ func (s *Store) writeThumbnail(destination string, thumbnail []byte) error {
 	}
 	defer staged.Discard()
 	if err := os.Rename(staged.file.Name(), destination); err != nil {
-		return wrapWriteError("rename thumbnail", err)
+		return fmt.Errorf("rename thumbnail: %w", err)
 	}
 	return nil
 }

@@ -30,7 +30,7 @@ func TestSearchMatchesTitleCustomerMobileAndNumber(t *testing.T) {
 	} {
 		assert.Equal(t, []string{title}, agent.searchTitles(text), text)
 	}
-	for _, text := range []string{"toaster", "c12", "98765 11111"} {
+	for _, text := range []string{"toaster", "c12", "98765 11111", "6.5", "3/2"} {
 		assert.Empty(t, agent.searchTitles(text), text)
 	}
 }

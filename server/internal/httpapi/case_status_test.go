@@ -129,3 +129,12 @@ func TestStatusErrorsHaveAFixedPrecedence(t *testing.T) {
 	colleague.postStatus(agent.createCase().ID, staleInvalidChange).requireError(http.StatusForbidden, "forbidden")
 	agent.postStatus(agent.createCase().ID, staleInvalidChange).requireError(http.StatusConflict, "stale_update")
 }
+
+func TestNoteWhoseOnlyFileWasDiscardedDoesNotAllowResolving(t *testing.T) {
+	t.Parallel()
+	agent := signInAgent(t)
+	caseID := agent.createCase().ID
+	agent.delete(formatAttachmentPath(agent.declareFile(caseID, "bill.pdf", 4))).requireStatus(http.StatusNoContent)
+
+	agent.postStatus(caseID, object{"status": "resolved"}).requireError(http.StatusUnprocessableEntity, "note_required")
+}

@@ -161,3 +161,12 @@ func TestEachCaseTypeListsGeneralCategoryFirst(t *testing.T) {
 		{Type: "enquiry", Name: "General", HindiName: new("सामान्य")},
 	}, firstOfEachType)
 }
+
+func TestCaseCreatedWithPastFollowUpDateIsDue(t *testing.T) {
+	t.Parallel()
+	agent := signInAgent(t)
+
+	created := agent.createCase(object{"follow_up_date": "2020-01-31"})
+
+	assert.Equal(t, []string{created.Title}, agent.listTitles("follow_up_due=true"))
+}

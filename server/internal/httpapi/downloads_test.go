@@ -35,7 +35,7 @@ func TestDownloadedMarkupCannotExecute(t *testing.T) {
 	for fileName, content := range map[string]string{"page.html": "<html><script></script>", "logo.svg": "<svg></svg>"} {
 		header := agent.downloadContent(agent.attachFile(caseID, fileName, []byte(content))).header
 
-		assert.Equal(t, "application/octet-stream", header.Get("Content-Type"))
+		assert.Equal(t, "text/plain", header.Get("Content-Type"))
 		assert.Equal(t, "nosniff", header.Get("X-Content-Type-Options"))
 		assert.Contains(t, header.Get("Content-Security-Policy"), "sandbox")
 	}

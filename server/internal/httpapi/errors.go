@@ -44,7 +44,7 @@ var statusByCode = map[apperror.Code]int{
 
 // writeError is the only place where an error becomes a response.
 func (s *server) writeError(w http.ResponseWriter, r *http.Request, err error) {
-	// A response that has begun failed because its client went away.
+	// A response that has begun failed because the client disconnected.
 	if w.Header().Get("Content-Type") != "" {
 		return
 	}

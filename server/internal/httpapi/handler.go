@@ -38,7 +38,7 @@ type Options struct {
 	Logger    *slog.Logger
 	JWTSecret []byte
 
-	// TrustedProxies lists the peers whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the peers whose X-Forwarded-For header is trusted.
 	TrustedProxies     []netip.Prefix
 	CORSAllowedOrigins []string
 

@@ -148,3 +148,16 @@ func TestKeyHasAtMost128Characters(t *testing.T) {
 
 	actual.requireFieldErrors(fieldCodes{"Idempotency-Key": "too_long"})
 }
+
+func TestRepeatedAdditionDoesNotRestoreRemovedRow(t *testing.T) {
+	t.Parallel()
+	agent := signInAgent(t)
+	caseID := agent.createCase().ID
+	row := decodeCreated[openapi.CaseProduct](agent.withKey("scan").postUnknownProduct(caseID, "ZZ9", 1))
+	agent.delete(formatProductPath(row)).requireStatus(http.StatusNoContent)
+
+	repeat := agent.withKey("scan").postUnknownProduct(caseID, "ZZ9", 1)
+
+	assert.Equal(t, row, decodeCreated[openapi.CaseProduct](repeat))
+	assert.Empty(t, agent.getCase(caseID).Products)
+}

@@ -40,7 +40,7 @@ func (s *server) limitRequests(next http.Handler) http.Handler {
 		}
 
 		// A cancelled query loses its connection, and a write cancelled during its commit loses its
-		// event. Only a login, which queues for bcrypt, is worth abandoning.
+		// event. Only a login, which queues for bcrypt, is cancelled when its client disconnects.
 		ctx := r.Context()
 		if route != loginRoute {
 			ctx = context.WithoutCancel(ctx)

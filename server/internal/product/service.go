@@ -77,7 +77,7 @@ func (s *Service) LookUp(ctx context.Context, field validation.Field[string]) (s
 	return *match.Product, nil
 }
 
-// MatchCode interprets a code that ReadCode returned. A catalog SKU wins even if it has the format
+// MatchCode interprets a code that ReadCode returned. A catalog SKU takes precedence even if it has the format
 // of a barcode. Any other code of that format must have a correct check digit.
 func (s *Service) MatchCode(ctx context.Context, code string) (Match, error) {
 	match := Match{Code: code, Kind: kindSKU}

@@ -27,7 +27,7 @@ const (
 	qualityStep       = 15
 
 	maxSourceSidePixels = 16_384
-	maxSourcePixelCount = 25_000_000
+	maxSourcePixelCount = 24_000_000
 	// decodeBudgetBytes bounds the pixel buffers of all images that are decoded at one time.
 	decodeBudgetBytes    = 96_000_000
 	maxConcurrentDecodes = 4

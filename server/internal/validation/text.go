@@ -16,6 +16,10 @@ const (
 	domainLabel = `[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*`
 )
 
+// invisibleMarks are the zero-width spaces and direction marks that pasted text can carry. Joiners
+// are not among them, because Devanagari and emoji need those. The app trims the same set.
+const invisibleMarks = "\u200B\u200E\u200F\u202A\u202B\u202C\u202D\u202E\u2060\u2066\u2067\u2068\u2069\uFEFF"
+
 var emailPattern = regexp.MustCompile(`^` + emailAtom + `(\.` + emailAtom + `)*@(` + domainLabel + `\.)+` + domainLabel + `$`)
 
 // NormalizeText replaces invalid UTF-8, removes NUL, converts to NFC and trims white space.
@@ -23,8 +27,7 @@ var emailPattern = regexp.MustCompile(`^` + emailAtom + `(\.` + emailAtom + `)*@
 func NormalizeText(text string) string {
 	text = strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "")
 	return strings.TrimFunc(norm.NFC.String(text), func(character rune) bool {
-		// JavaScript's trim also removes the byte order mark, and both sides must count alike.
-		return unicode.IsSpace(character) || character == '\uFEFF'
+		return unicode.IsSpace(character) || strings.ContainsRune(invisibleMarks, character)
 	})
 }
 

@@ -54,3 +54,8 @@ func TestIsEmailRefusesTypingErrors(t *testing.T) {
 		assert.False(t, validation.IsEmail(address), address)
 	}
 }
+
+func TestNormalizeTextTrimsInvisibleMarks(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "asha@example.com", validation.NormalizeText("\u200e asha@example.com\u200b"))
+}

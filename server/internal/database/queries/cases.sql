@@ -1,8 +1,11 @@
 -- name: CreateCase :exec
-INSERT INTO cases (id, store_id, customer_id, type, category, priority, title, description, assignee_id, created_by)
+INSERT INTO cases (
+    id, store_id, customer_id, type, category, priority, title, description, follow_up_date, assignee_id, created_by
+)
 VALUES (
     store_idempotency_key(@created_by, sqlc.narg(idempotency_key), @request_hash, @id),
-    @store_id, @customer_id, @type, @category, @priority, @title, @description, @created_by, @created_by
+    @store_id, @customer_id, @type, @category, @priority, @title, @description, @follow_up_date,
+    @created_by, @created_by
 );
 
 -- name: GetCaseIDByNumber :one
@@ -24,11 +27,11 @@ WHERE id = @id;
 -- name: ReassignCases :many
 UPDATE cases SET assignee_id = @assignee_id
 WHERE cases.id = ANY (ARRAY(
-    SELECT held.id
-    FROM cases AS held
-    WHERE held.assignee_id = @from_assignee_id AND held.store_id = @store_id AND held.status <> 'closed'
-        AND (@includes_all::boolean OR held.id = ANY (@case_ids::uuid[]))
-    ORDER BY held.id
+    SELECT assigned.id
+    FROM cases AS assigned
+    WHERE assigned.assignee_id = @from_assignee_id AND assigned.store_id = @store_id AND assigned.status <> 'closed'
+        AND (@includes_all::boolean OR assigned.id = ANY (@case_ids::uuid[]))
+    ORDER BY assigned.id
     FOR NO KEY UPDATE
 ))
 RETURNING cases.id;

@@ -33,7 +33,7 @@ INSERT INTO case_notes (case_id, author_id, kind, body, assignee_id)
 SELECT unnest(@case_ids::uuid[]), @author_id, 'assignment', 'Assigned to ' || @assignee_name::text, @assignee_id::uuid;
 
 -- name: HasComment :one
-SELECT EXISTS (SELECT FROM case_notes WHERE case_id = @case_id AND kind = 'comment');
+SELECT EXISTS (SELECT FROM nonempty_comments WHERE case_id = @case_id);
 
 -- name: ListNoteTemplates :many
 SELECT * FROM note_templates ORDER BY usage, language, sort_order, title;

@@ -77,3 +77,13 @@ test('a wrong product is removed after confirmation', async ({ page }) => {
 
   await expect(page.getByText(/^No products yet/)).toBeVisible();
 });
+
+test('the result of a scan is scrolled into view on a short screen', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await getButton(page, 'Scan').evaluate((button) => button.scrollIntoView({ block: 'end' }));
+  await getButton(page, 'Scan').click();
+
+  await phone.scanBarcode('4006381333931');
+
+  await expect(page.getByText('Add as unknown product?')).toBeInViewport({ ratio: 1 });
+});

@@ -45,7 +45,6 @@ export function ProductCodeSheet({ isVisible, rows, onAdd, onClose }: ProductCod
       title={t('products.entry.title')}
       confirmLabel={t(form.unknownCode ? 'products.unknown.confirm' : 'products.entry.confirm')}
       isBusy={form.isChecking}
-      isConfirmDisabled={!isVisible}
       onConfirm={form.submitForm}
       onShown={() => form.setFocus('code')}
       onClose={() => {

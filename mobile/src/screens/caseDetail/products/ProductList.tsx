@@ -67,7 +67,7 @@ export function ProductList({ caseDetail, disabled, onFailure }: ProductListProp
           message={t('products.removal.message', { name: getDistinctProductName(t, rowToRemove) })}
           confirmLabel={t('products.removal.confirm')}
           isBusy={removal.isRunning}
-          isConfirmDisabled={!isConfirming || !caseDetail.can_edit}
+          isConfirmDisabled={!caseDetail.can_edit}
           onConfirm={() => removal.start(rowToRemove)}
           onClose={cancelRemoval}
         >

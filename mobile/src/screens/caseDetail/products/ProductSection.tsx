@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { ProductCodeSheet } from './ProductCodeSheet';
 import { ProductList } from './ProductList';
@@ -31,7 +31,7 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactWidth();
-  const sectionOffset = useRef(0);
+  const isRevealPending = useRef(false);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const additions = useProductAdditions(caseId, reportUnseenFailure);
   const { unsavedAdditions } = additions;
@@ -45,7 +45,13 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
 
   function addProduct(product: Required<NewCaseProduct>) {
     additions.addProduct(product);
-    onReveal(sectionOffset.current);
+    isRevealPending.current = true;
+  }
+
+  /** The section can be scrolled to only after the layout that includes the addition's card. */
+  function revealAddition({ nativeEvent }: LayoutChangeEvent) {
+    if (isRevealPending.current) onReveal(nativeEvent.layout.y);
+    isRevealPending.current = false;
   }
 
   useScannerResult((result) => {
@@ -58,12 +64,7 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
   });
 
   return (
-    <View
-      style={styles.section}
-      onLayout={(event) => {
-        sectionOffset.current = event.nativeEvent.layout.y;
-      }}
-    >
+    <View style={styles.section} onLayout={revealAddition}>
       <SectionHeader title={t('products.title')}>
         {canEdit && (
           <>

@@ -87,7 +87,6 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
           isUnavailable ? 'caseDetail.resolution.saveAsNote' : 'caseDetail.statusActions.resolve',
         )}
         isBusy={statusChange.isRunning}
-        isConfirmDisabled={!isVisible}
         onConfirm={submitSheet}
         onClose={closeSheet}
       >

@@ -89,7 +89,6 @@ export function StatusControl({ caseDetail }: { caseDetail: CaseDetail }) {
         message={t('caseDetail.closing.message')}
         confirmLabel={t('caseDetail.statusActions.close')}
         isBusy={statusChange.isRunning}
-        isConfirmDisabled={!isClosing}
         onConfirm={() => statusChange.changeStatus('closed')}
         onClose={resetChange}
         onHidden={() => setIsClosing(false)}

@@ -62,7 +62,7 @@ test('dragging a zoomed image stops at its edge', async ({ page }) => {
   await expect.poll(async () => (await measureImage(page)).left).toBeCloseTo(0);
 });
 
-test('Share hands over the file under its name', async ({ page, phone }) => {
+test('Share passes the file to the system under its name', async ({ page, phone }) => {
   await getButton(page, 'Share').click();
 
   await expect

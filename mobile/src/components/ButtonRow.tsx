@@ -5,7 +5,7 @@ import { space } from '../theme';
 
 const minButtonWidth = 130;
 
-/** Buttons of equal width side by side. They stack when enlarged text needs the room. */
+/** Buttons of equal width side by side. They stack when enlarged text needs the width. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const cellStyle = { flexGrow: 1, flexBasis: minButtonWidth * fontScale };

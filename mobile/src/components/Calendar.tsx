@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar as MonthGrid, type DateData } from 'react-native-calendars';
 
-import { addMonths, type CalendarDate } from '../domain/calendarDate';
+import { addMonths, getMonthStart, type CalendarDate } from '../domain/calendarDate';
 import { formatFullDate, formatMonth } from '../i18n/dateFormat';
 import { createStyleHook, radii, sizes, space } from '../theme';
 import { IconButton } from './IconButton';
@@ -30,7 +30,7 @@ function EmptyHeader() {
 export function Calendar(props: CalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [month, setMonth] = useState(addMonths(props.startDate ?? props.today, 0));
+  const [month, setMonth] = useState(getMonthStart(props.startDate ?? props.today));
   const nextMonth = addMonths(month, 1);
   return (
     <View style={styles.calendar}>
@@ -117,7 +117,7 @@ const useStyles = createStyleHook((colors) => ({
   calendar: { gap: space.xs, marginHorizontal: -10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
-  // Room for six weeks keeps the month buttons still in a bottom sheet.
+  // The height of six weeks keeps the month buttons still in a bottom sheet.
   grid: { minHeight: 6 * sizes.touchTarget, paddingLeft: 0, paddingRight: 0 },
   day: {
     width: sizes.touchTarget,

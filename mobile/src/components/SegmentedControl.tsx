@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcons = width / segments.length >= minSegmentWidthWithIcon * fontScale;
+  const hasWidthForIcons = width / segments.length >= minSegmentWidthWithIcon * fontScale;
   return (
     <View role="radiogroup" aria-label={accessibleName} style={styles.track}>
       {segments.map((segment) => {
@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string>({
             style={[styles.touchTarget, { flexBasis: minSegmentWidth * fontScale }]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              {hasRoomForIcons && segment.icon && (
+              {hasWidthForIcons && segment.icon && (
                 <Icon name={segment.icon} size={18} color={segment.iconColor ?? color} />
               )}
               <Text variant="labelMedium" color={color}>

@@ -62,6 +62,10 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return formatUtcDate(Date.parse(date) + dayCount * millisecondsPerDay);
 }
 
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return addMonths(date, 0);
+}
+
 /** Returns the first day of the month that is `monthCount` months after the month of `date`. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
   const { year, monthIndex } = splitDate(date);

@@ -9,9 +9,10 @@ import {
   type CaseStatus,
   type FieldErrorCode,
 } from './models';
+import { maxNoteLength } from './noteLimits';
 import { normalizeText } from './text';
 
-export const maxCaseFieldLengths = { title: 120, description: 2000, note: 2000 } as const;
+export const maxCaseFieldLengths = { title: 120, description: 2000, note: maxNoteLength } as const;
 
 export const defaultCategory = 'General';
 

@@ -1,11 +1,11 @@
-import { formatFileSize, shortenFileName } from './fileFormat';
+import { formatFileSize, truncateFileNameToCodePoints } from './fileFormat';
 
 test.each([
   ['receipt-0001.pdf', 'receipt-0001.pdf'],
   ['receipt-00001.pdf', 'recei…-00001.pdf'],
   [`${'👍'.repeat(13)}.png`, `${'👍'.repeat(5)}…${'👍'.repeat(6)}.png`],
 ])('shortenFileName limits %s to 16 code points', (fileName, expectedName) => {
-  expect(shortenFileName(fileName, 16)).toBe(expectedName);
+  expect(truncateFileNameToCodePoints(fileName, 16)).toBe(expectedName);
 });
 
 test.each([

@@ -2,7 +2,7 @@ const bytesPerKilobyte = 1024;
 const keptSuffixLength = 10;
 
 /** Limits `fileName` to `maxLength` code points, and keeps its end for the extension. */
-export function shortenFileName(fileName: string, maxLength: number): string {
+export function truncateFileNameToCodePoints(fileName: string, maxLength: number): string {
   const codePoints = Array.from(fileName);
   if (codePoints.length <= maxLength) return fileName;
   const prefix = codePoints.slice(0, maxLength - keptSuffixLength - 1);
@@ -11,7 +11,7 @@ export function shortenFileName(fileName: string, maxLength: number): string {
 
 /** Returns a name that fits within a sentence. */
 export function formatFileName(fileName: string): string {
-  return shortenFileName(fileName, 40);
+  return truncateFileNameToCodePoints(fileName, 40);
 }
 
 /** Formats as "240 KB" or "1.5 MB". */

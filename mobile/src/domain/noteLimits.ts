@@ -1,6 +1,6 @@
 import { countCodePoints, normalizeText } from './text';
 
-const maxNoteLength = 2000;
+export const maxNoteLength = 2000;
 export const maxAttachmentCount = 5;
 const maxAttachmentBytes = 10 * 1024 * 1024;
 export const maxFileNameLength = 255;

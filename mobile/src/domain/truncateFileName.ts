@@ -4,7 +4,7 @@ const maxFileNameBytes = 255;
 const countUtf8Bytes = (text: string) => new TextEncoder().encode(text).length;
 
 /** Shortens `fileName` to the limit. It keeps the extension, from which iOS infers the type. */
-export function truncateFileName(fileName: string): string {
+export function truncateFileNameToBytes(fileName: string): string {
   const extension = /\.\w{1,16}$/.exec(fileName)?.[0] ?? '';
   const stemCodePoints = Array.from(fileName.slice(0, fileName.length - extension.length));
   while (countUtf8Bytes(stemCodePoints.join('') + extension) > maxFileNameBytes) {

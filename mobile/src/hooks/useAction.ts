@@ -5,9 +5,9 @@ import { useApp } from './useApp';
 
 interface Action<Input> {
   /** Ignored while a run is in progress, so a double tap saves once. */
-  start: (input: Input) => void;
+  startAction: (input: Input) => void;
   /** Repeats the run that failed. */
-  retry: () => void;
+  retryAction: () => void;
   clearError: () => void;
   isRunning: boolean;
   /** The error of the last run, or undefined. */
@@ -41,8 +41,8 @@ export function useAction<Input = void>(
   }
 
   return {
-    start: (input) => void runAction(input),
-    retry() {
+    startAction: (input) => void runAction(input),
+    retryAction() {
       if (failure) void runAction(failure.input);
     },
     clearError: () => setFailure(undefined),

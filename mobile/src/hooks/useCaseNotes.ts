@@ -1,8 +1,9 @@
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { cursorPaging } from './cursorPaging';
 import { buildCaseQueryOptions } from './useCase';
+import { useNextPageRequest } from './useNextPageRequest';
 import { useSession } from './useSession';
 import type { CaseDetail, NoteList } from '../domain/models';
 import { appendOlderNotes, refetchFirstPage } from '../domain/notePages';
@@ -37,20 +38,13 @@ export function useCaseNotes(caseId: string) {
   // The queue caches a sent note and then drops it. A prop would deliver the note a render late.
   const { data: caseDetail } = useQuery({ ...buildCaseQueryOptions(api, caseId), enabled: false });
   const pagesQuery = useNotePages(caseId, caseDetail);
-  const { data, hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = pagesQuery;
-
-  // A refetch and a page request cancel each other, so the request waits for an idle query.
-  const [requestedPageCount, setRequestedPageCount] = useState(0);
-  const pageCount = data?.pages.length ?? 0;
-  const canFetchNextPage = hasNextPage && fetchStatus === 'idle' && !isFetchNextPageError;
-  useEffect(() => {
-    if (canFetchNextPage && pageCount < requestedPageCount) void fetchNextPage();
-  }, [canFetchNextPage, pageCount, requestedPageCount, fetchNextPage]);
+  const { data } = pagesQuery;
+  const requestNextPage = useNextPageRequest(pagesQuery, data?.pages.length ?? 0);
 
   const notes = useMemo(
     () =>
       appendOlderNotes(caseDetail?.notes ?? [], data?.pages.flatMap((page) => page.items) ?? []),
     [caseDetail?.notes, data],
   );
-  return { notes, pagesQuery, requestNextPage: () => setRequestedPageCount(pageCount + 1) };
+  return { notes, pagesQuery, requestNextPage };
 }

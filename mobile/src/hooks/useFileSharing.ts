@@ -8,7 +8,7 @@ import type { ProgressListener } from '../services/api/CrmApi';
 
 export type FileSource = { attachment: Attachment } | { file: StoredFile };
 
-/** Returns a function that hands a file to the system. It downloads an attachment first. */
+/** Returns a function that passes a file to the system. It downloads an attachment first. */
 export function useFileSharing(method: 'shareFile' | 'openFile' = 'shareFile') {
   const { fileStorage, sharing } = useApp().device;
   const navigation = useNavigation();

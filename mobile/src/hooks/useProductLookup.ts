@@ -36,8 +36,8 @@ function buildLookupOptions(api: CrmApi, code: string) {
 /** Looks `code` up once the user stops typing. */
 export function useProductPreview(code: string) {
   const { api } = useSession();
-  const isSettled = useDebouncedValue(code, lookupDelayMs) === code;
-  return useQuery({ ...buildLookupOptions(api, code), enabled: isSettled && code !== '' });
+  const isDebounceComplete = useDebouncedValue(code, lookupDelayMs) === code;
+  return useQuery({ ...buildLookupOptions(api, code), enabled: isDebounceComplete && code !== '' });
 }
 
 /** Returns a function that looks a code up at once, or returns the result of its preview. */

@@ -1,5 +1,5 @@
 import type { NoteDraft } from './noteDrafts';
-import { shortenFileName } from '../domain/fileFormat';
+import { truncateFileNameToCodePoints } from '../domain/fileFormat';
 import type { LocalFile } from '../domain/localFile';
 import {
   isNoteSendable,
@@ -19,7 +19,7 @@ export interface NoteDraftEditor {
   /** Moves the accepted files into durable storage, and returns the refused ones. */
   attachFiles: (files: LocalFile[]) => Promise<FileRefusal[]>;
   removeFile: (relativePath: string) => Promise<void>;
-  /** Hands the draft to the upload queue. Does nothing unless the draft is sendable. */
+  /** Passes the draft to the upload queue. Does nothing unless the draft is sendable. */
   sendDraft: (caseNumber: string) => Promise<void>;
 }
 
@@ -62,7 +62,8 @@ export function createNoteDraftEditor({
     } catch {
       return 'not_stored';
     }
-    const name = shortenFileName(normalizeText(file.name), maxFileNameLength) || 'file';
+    const name =
+      truncateFileNameToCodePoints(normalizeText(file.name), maxFileNameLength) || 'file';
     await updateDraft({ files: [...getDraft().files, { ...file, name, relativePath }] });
     return undefined;
   }

@@ -21,7 +21,7 @@ const regularFont = 'Inter_400Regular';
 const mediumFont = 'Inter_500Medium';
 const semiboldFont = 'Inter_600SemiBold';
 
-/** Line heights leave room for Devanagari, which the system's fallback font draws. */
+/** Line heights are large enough for Devanagari, which the system's fallback font draws. */
 export const textVariants = {
   display: { fontFamily: displayFont, fontSize: 32, lineHeight: 42 },
   title: { fontFamily: displayFont, fontSize: 26, lineHeight: 34 },

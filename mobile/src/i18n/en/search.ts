@@ -21,7 +21,7 @@ export const search = {
     invalidNumber: 'Enter a case number, such as C-000123',
     find: 'Find case',
     promptTitle: 'Have a case number?',
-    promptMessage: 'The digits are enough: 123 opens C-000123. Closed cases are found too.',
+    promptMessage: 'For C-000123, typing 123 is enough. Closed cases are found too.',
     noMatchTitle: 'No case with that ID',
     noMatchMessage: 'Check the number. You can open only your own store’s cases.',
     notCachedMessage: 'Search for this case again when you reconnect.',

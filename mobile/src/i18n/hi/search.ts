@@ -24,7 +24,7 @@ export const search: Translation<typeof source> = {
     invalidNumber: 'केस नंबर लिखें, जैसे C-000123',
     find: 'केस खोजें',
     promptTitle: 'केस नंबर पता है?',
-    promptMessage: 'सिर्फ़ अंक काफ़ी हैं: 123 से C-000123 खुलेगा। बंद केस भी मिलेंगे।',
+    promptMessage: 'C-000123 के लिए 123 लिखना काफ़ी है। बंद केस भी मिलेंगे।',
     noMatchTitle: 'इस नंबर का कोई केस नहीं मिला',
     noMatchMessage: 'नंबर जाँच लें। आप सिर्फ़ अपने स्टोर के केस खोल सकते हैं।',
     notCachedMessage: 'नेटवर्क आने पर यह केस फिर खोजें।',

@@ -29,7 +29,7 @@ export function PhotoReview({ caseId, photoUri, onRetake, onAttached }: PhotoRev
   const { attachFiles } = useNoteDraft(caseId);
   const [refusalMessage, setRefusalMessage] = useState<string>();
 
-  const attachment = useAction(async () => {
+  const attachPhotoAction = useAction(async () => {
     setRefusalMessage(undefined);
     const photo = {
       ...(await photoCompressor.compressPhoto(photoUri)),
@@ -45,7 +45,8 @@ export function PhotoReview({ caseId, photoUri, onRetake, onAttached }: PhotoRev
       onAttached();
     }
   });
-  const errorMessage = attachment.error === undefined ? refusalMessage : t('common.storageFailed');
+  const errorMessage =
+    attachPhotoAction.error === undefined ? refusalMessage : t('common.storageFailed');
 
   return (
     <>
@@ -66,13 +67,13 @@ export function PhotoReview({ caseId, photoUri, onRetake, onAttached }: PhotoRev
           <Button
             variant="tonal"
             label={t('camera.photo.retake')}
-            disabled={attachment.isRunning}
+            disabled={attachPhotoAction.isRunning}
             onPress={onRetake}
           />
           <Button
             label={t('camera.photo.accept')}
-            isBusy={attachment.isRunning}
-            onPress={attachment.start}
+            isBusy={attachPhotoAction.isRunning}
+            onPress={attachPhotoAction.startAction}
           />
         </ButtonRow>
       </MediaFooter>

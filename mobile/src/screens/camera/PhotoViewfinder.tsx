@@ -53,7 +53,7 @@ export function PhotoViewfinder({ onPhotoTaken, onCameraError }: PhotoViewfinder
           aria-label={t('camera.photo.take')}
           aria-busy={capture.isRunning}
           disabled={!isReady}
-          onPress={() => capture.start()}
+          onPress={() => capture.startAction()}
           style={styles.shutter}
         >
           <View style={styles.shutterFill}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CaseDescription } from './CaseDescription';
 import { Card, Divider } from '../../components/Card';
@@ -15,8 +15,6 @@ import { space } from '../../theme';
 import { caseTypeIcons } from '../common/caseAppearance';
 import { CaseStatusBadge } from '../common/CaseStatusBadge';
 
-const minCategoryWidth = 76;
-
 interface CaseSummaryCardProps {
   summary: CaseSummary;
   description?: string;
@@ -26,7 +24,6 @@ interface CaseSummaryCardProps {
 
 export function CaseSummaryCard({ summary, description = '', children }: CaseSummaryCardProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const calendar = useStoreCalendar();
   const translateCategory = useCategoryTranslator();
   const isMine = summary.assignee_id === useProfile().id;
@@ -52,12 +49,12 @@ export function CaseSummaryCard({ summary, description = '', children }: CaseSum
           <LabelledValue
             label={t('caseDetail.fields.category')}
             value={translateCategory(summary.category)}
-            style={{ flexGrow: 3, flexBasis: minCategoryWidth * fontScale }}
+            style={styles.growingField}
           />
           <LabelledValue
             label={t('caseDetail.fields.assignee')}
             value={isMine ? t('common.you') : summary.assignee_name}
-            style={styles.assignee}
+            style={styles.growingField}
           />
           <LabelledValue
             label={t('caseDetail.fields.created')}
@@ -104,5 +101,5 @@ const styles = StyleSheet.create({
     rowGap: space.sm,
   },
   field: { maxWidth: '100%' },
-  assignee: { flexGrow: 1 },
+  growingField: { flexGrow: 1 },
 });

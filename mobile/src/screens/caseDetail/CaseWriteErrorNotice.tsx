@@ -17,7 +17,7 @@ const conflictCodes: CrmErrorCode[] = [
 interface CaseWriteErrorNoticeProps {
   caseId: string;
   title: string;
-  action: { error: unknown; retry: () => void; clearError: () => void };
+  action: { error: unknown; retryAction: () => void; clearError: () => void };
 }
 
 /** Shows the failure of `action`, if any: a conflict with Reload, and otherwise with Retry. */
@@ -26,7 +26,7 @@ export function CaseWriteErrorNotice({ caseId, title, action }: CaseWriteErrorNo
   const reload = useCaseReload(caseId, action.clearError);
   if (action.error === undefined) return null;
   if (!conflictCodes.includes(getErrorCode(action.error))) {
-    return <RequestErrorNotice title={title} error={action.error} onRetry={action.retry} />;
+    return <RequestErrorNotice title={title} error={action.error} onRetry={action.retryAction} />;
   }
   const reloadError = reload.error === undefined ? undefined : describeError(t, reload.error);
   return (
@@ -34,7 +34,7 @@ export function CaseWriteErrorNotice({ caseId, title, action }: CaseWriteErrorNo
       tone="error"
       title={describeError(t, action.error)}
       message={reload.isRunning ? t('drafts.reloading') : reloadError}
-      action={{ label: t('drafts.reload'), onPress: () => reload.start() }}
+      action={{ label: t('drafts.reload'), onPress: () => reload.startAction() }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { addMonths, splitDate, type CalendarDate } from '../../domain/calendarDate';
+import { getMonthStart, splitDate, type CalendarDate } from '../../domain/calendarDate';
 import type { DateRange } from '../../domain/dateRange';
 import { formatShortDate } from '../../i18n/dateFormat';
 
@@ -12,7 +12,7 @@ export function formatDateRange(
 ): string {
   const lastDate = formatShortDate(t, to, today);
   if (from === to) return lastDate;
-  const isSameMonth = addMonths(from, 0) === addMonths(to, 0);
+  const isSameMonth = getMonthStart(from) === getMonthStart(to);
   return isSameMonth
     ? `${splitDate(from).day}–${lastDate}`
     : `${formatShortDate(t, from, today)} – ${lastDate}`;

@@ -13,7 +13,7 @@ import { useStoreCalendar } from '../../hooks/useStoreCalendar';
 import { formatTimestamp } from '../../i18n/dateFormat';
 import { sizes, space } from '../../theme';
 
-/** The texts of a case's card, with room at the trailing edge for one control. */
+/** The texts of a case's card, with padding at the trailing edge for one control. */
 export function CaseRowContent({ summary }: { summary: CaseSummary }) {
   const { t } = useTranslation();
   const calendar = useStoreCalendar();

@@ -5,12 +5,12 @@ import { Notice } from '../../components/Notice';
 
 interface EditConflictNoticeProps {
   title: string;
-  reload: { start: () => void; isRunning: boolean; error: unknown };
+  reload: { startAction: () => void; isRunning: boolean; error: unknown };
 }
 
 export function EditConflictNotice({ title, reload }: EditConflictNoticeProps) {
   const { t } = useTranslation();
-  const startReload = () => reload.start();
+  const startReload = () => reload.startAction();
   if (reload.isRunning) return <Notice tone="info" icon="refresh" title={t('drafts.reloading')} />;
   if (reload.error !== undefined) {
     return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RefreshErrorNotice } from './RequestErrorNotice';
-import { useNextPageRequest } from './useNextPageRequest';
+import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 import type { CaseSummary } from '../../domain/models';
 import type { CaseListQuery } from '../../hooks/useCaseList';

@@ -84,7 +84,7 @@ export function useDraftForm<Values extends FormValues>({
     storeDraft,
     replaceValues,
 
-    /** Removes the draft for good, after the server has saved it. */
+    /** Removes the draft permanently, after the server has saved it. */
     completeDraft() {
       isCompleted.current = true;
       void removeDraft();

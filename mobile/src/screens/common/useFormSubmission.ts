@@ -26,7 +26,7 @@ export function useFormSubmission<Values extends FormValues>(
   });
 
   return {
-    submitForm: () => void form.handleSubmit(save.start)(),
+    submitForm: () => void form.handleSubmit(save.startAction)(),
     isSaving: save.isRunning,
     saveError: save.error,
     clearSaveError: save.clearError,

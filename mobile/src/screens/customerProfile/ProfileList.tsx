@@ -18,7 +18,7 @@ import { CaseRow } from '../common/CaseRow';
 import { PagingFooter } from '../common/PagingFooter';
 import { RequestErrorNotice } from '../common/RequestErrorNotice';
 import { SectionFallback } from '../common/SectionFallback';
-import { useNextPageRequest } from '../common/useNextPageRequest';
+import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { useRefreshControl } from '../common/useRefreshControl';
 
 interface ProfileListProps {

@@ -33,7 +33,7 @@ export function ShareImageButton({ source }: { source: FileSource }) {
         label={t(needsConnection ? 'camera.viewer.shareOffline' : 'camera.viewer.share')}
         isBusy={share.isRunning}
         disabled={needsConnection}
-        onPress={share.start}
+        onPress={share.startAction}
       />
     </>
   );

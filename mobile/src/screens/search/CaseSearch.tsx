@@ -42,7 +42,7 @@ export function CaseSearch() {
   function submitSearch() {
     const caseNumber = normalizeCaseNumber(text);
     setIsInvalid(caseNumber === null);
-    if (caseNumber) search.start(caseNumber);
+    if (caseNumber) search.startAction(caseNumber);
   }
 
   return (
@@ -71,7 +71,7 @@ export function CaseSearch() {
         isBusy={search.isRunning}
         onPress={submitSearch}
       />
-      <CaseSearchStatus error={search.error} onRetry={search.retry} />
+      <CaseSearchStatus error={search.error} onRetry={search.retryAction} />
     </>
   );
 }

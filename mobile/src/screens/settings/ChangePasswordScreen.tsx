@@ -46,7 +46,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     showToast({ message: t('account.password.changed') });
     if (navigation.isFocused()) navigation.goBack();
   });
-  const submitForm = () => void handleSubmit(savePassword.start)();
+  const submitForm = () => void handleSubmit(savePassword.startAction)();
 
   return (
     <Screen>

@@ -34,7 +34,7 @@ export function SignInForm({ rejectionCode }: { rejectionCode?: RejectionCode })
   const emailProps = useTextFieldProps(control, 'email');
   const passwordProps = useTextFieldProps(control, 'password');
   const { field: keepSignedIn } = useController({ control, name: 'keep_signed_in' });
-  const submitForm = () => void handleSubmit(signIn.start)();
+  const submitForm = () => void handleSubmit(signIn.startAction)();
 
   return (
     <>

@@ -25,7 +25,7 @@ export function ReassignBar({ currentAssignee, selection }: ReassignBarProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { selectedCount: count, isTooLarge } = selection;
 
-  const sheetOpening = useAction(async () => {
+  const openSheetAction = useAction(async () => {
     setSelectedCases(await selection.resolveSelection());
     setIsSheetVisible(true);
   });
@@ -34,11 +34,11 @@ export function ReassignBar({ currentAssignee, selection }: ReassignBarProps) {
     <>
       {selection.totalCount > 0 && (
         <BottomBar>
-          {sheetOpening.error !== undefined && (
+          {openSheetAction.error !== undefined && (
             <RequestErrorNotice
               title={t('common.loadMoreFailed')}
-              error={sheetOpening.error}
-              onRetry={sheetOpening.retry}
+              error={openSheetAction.error}
+              onRetry={openSheetAction.retryAction}
             />
           )}
           {isTooLarge && (
@@ -49,9 +49,9 @@ export function ReassignBar({ currentAssignee, selection }: ReassignBarProps) {
           <Button
             icon="swap-horiz"
             label={count > 0 ? t('team.reassign', { count }) : t('team.selectCases')}
-            isBusy={sheetOpening.isRunning}
+            isBusy={openSheetAction.isRunning}
             disabled={count === 0 || isTooLarge || !isOnline}
-            onPress={sheetOpening.start}
+            onPress={openSheetAction.startAction}
           />
         </BottomBar>
       )}

@@ -69,7 +69,7 @@ export function ReassignSheet({
       <RequestErrorNotice
         title={t('team.reassignFailed')}
         error={reassignment.error}
-        onRetry={reassignment.retry}
+        onRetry={reassignment.retryAction}
       />
     );
   }
@@ -88,7 +88,7 @@ export function ReassignSheet({
           label={t('team.confirm')}
           isBusy={reassignment.isRunning}
           disabled={!assignee || !isOnline}
-          onPress={() => assignee && reassignment.start(assignee)}
+          onPress={() => assignee && reassignment.startAction(assignee)}
         />
       </ButtonRow>
     </>

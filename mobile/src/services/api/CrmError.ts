@@ -21,7 +21,7 @@ export function getErrorCode(error: unknown): CrmErrorCode {
   return error instanceof CrmError ? error.code : 'unexpected';
 }
 
-/** True where the server judged the request itself, so that repeating it gives the same result. */
+/** True where the server rejected the request itself, so that repeating it gives the same result. */
 const isRefusalByCode: Record<ServerErrorCode, boolean> = {
   malformed_request: false,
   invalid_credentials: true,
@@ -60,4 +60,9 @@ export function getRefusalCode(error: unknown): ServerErrorCode | undefined {
 export function isConnectionError(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'network' || code === 'timeout';
+}
+
+/** True for a failure after which the server may or may not have committed the request. */
+export function isUnconfirmedFailure(error: unknown): boolean {
+  return error !== undefined && getRefusalCode(error) === undefined;
 }

@@ -73,7 +73,7 @@ test('a refused token is renewed for the next connection', async () => {
   expect(sockets[1]?.send).toHaveBeenCalledWith('{"access_token":"second"}');
 });
 
-test('the end of the session closes the connection for good', async () => {
+test('the end of the session closes the connection permanently', async () => {
   const { sockets, session } = await openTestStream();
 
   session.abort();

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { cacheDirectoryNames } from './cacheDirectories';
 import { sanitizeFileName } from '../../domain/localFile';
-import { truncateFileName } from '../../domain/truncateFileName';
+import { truncateFileNameToBytes } from '../../domain/truncateFileName';
 
 /** The receiving app may read a shared file well after the share sheet has closed. */
 const exportLifetimeMs = 60 * 60 * 1000;
@@ -22,6 +22,6 @@ export function allocateExportFile(fileName: string): File {
   const directory = new Directory(exportRoot, `${Date.now()}-${randomUUID()}`);
   directory.create({ intermediates: true });
   // `new File(directory, name)` leaves [ ] ^ | unescaped, and Android's java.net.URI rejects them.
-  const encodedName = encodeURIComponent(truncateFileName(sanitizeFileName(fileName)));
+  const encodedName = encodeURIComponent(truncateFileNameToBytes(sanitizeFileName(fileName)));
   return new File(`${directory.uri}/${encodedName}`);
 }

@@ -5,7 +5,7 @@ import type { CrmApi, ProgressListener } from '../api/CrmApi';
 import { getRefusalCode } from '../api/CrmError';
 import type { FileStorage } from '../device/fileStorage';
 
-/** Called before the queue forgets the item, so that it never disappears from the screen. */
+/** Called before the queue removes the item, so that it never disappears from the screen. */
 export interface DeliveryListeners {
   onNoteCreated: (note: Note) => void;
   onAttachmentUploaded: (caseId: string, attachment: Attachment) => void;

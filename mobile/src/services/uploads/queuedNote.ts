@@ -57,7 +57,7 @@ export function isNoteComplete({ noteId, files }: QueuedNote): boolean {
   );
 }
 
-/** Returns the oldest unsent note of each case. A refused note does not hold back later ones. */
+/** Returns the oldest unsent note of each case. A refused note does not block later ones. */
 export function selectNotesToSend(sortedNotes: QueuedNote[]): QueuedNote[] {
   const notesByCaseId = new Map<string, QueuedNote>();
   for (const note of sortedNotes) {

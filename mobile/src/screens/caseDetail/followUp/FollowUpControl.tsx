@@ -46,7 +46,10 @@ export function FollowUpControl({ caseDetail }: { caseDetail: CaseDetail }) {
       >
         {errorNotice}
         {followUpChange.isRunning && <ProgressLabel label={t('caseDetail.followUp.saving')} />}
-        <FollowUpOptions currentDate={caseDetail.follow_up_date} onSelect={followUpChange.start} />
+        <FollowUpOptions
+          currentDate={caseDetail.follow_up_date}
+          onSelect={followUpChange.startAction}
+        />
       </BottomSheet>
     </>
   );

@@ -68,7 +68,7 @@ export function ProductList({ caseDetail, disabled, onFailure }: ProductListProp
           confirmLabel={t('products.removal.confirm')}
           isBusy={removal.isRunning}
           isConfirmDisabled={!caseDetail.can_edit}
-          onConfirm={() => removal.start(rowToRemove)}
+          onConfirm={() => removal.startAction(rowToRemove)}
           onClose={cancelRemoval}
         >
           {errorNotice}

@@ -79,7 +79,7 @@ export function useProductCodeForm(
     unknownCode: unknownCode === normalizeProductCode(typedCode) ? unknownCode : undefined,
     isChecking: submission.isRunning,
     lookupError: submission.error,
-    submitForm: () => void handleSubmit(submission.start)(),
+    submitForm: () => void handleSubmit(submission.startAction)(),
     /** Keeps the typed values, and stops a running lookup from adding the product. */
     cancelSubmission() {
       isCancelled.current = true;

@@ -64,7 +64,7 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
   function submitSheet() {
     setIsSubmitted(true);
     if (isNoteMissing || lengthError) inputRef.current?.focus();
-    else if (isUnavailable) noteSave.start();
+    else if (isUnavailable) noteSave.startAction();
     else statusChange.changeStatus('resolved', note || undefined);
   }
 
@@ -72,7 +72,7 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
     <CaseWriteErrorNotice
       caseId={caseDetail.id}
       title={t('caseDetail.statusFailed')}
-      action={{ ...statusChange, retry: submitSheet }}
+      action={{ ...statusChange, retryAction: submitSheet }}
     />
   );
   return (

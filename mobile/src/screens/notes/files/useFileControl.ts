@@ -50,7 +50,7 @@ export function useFileControl(file: NoteFile) {
 
   function openFile(source: FileSource) {
     if (hasImagePreview(file)) navigation.navigate('ImageViewer', source);
-    else openAction.start(source);
+    else openAction.startAction(source);
   }
 
   function handlePress() {

@@ -51,14 +51,14 @@ export function UnavailableFileSheet({
       confirmLabel={t('uploads.discard.action')}
       cancelLabel={t('uploads.discard.keep')}
       isBusy={discard.isRunning}
-      onConfirm={() => discard.start(attachment.id)}
+      onConfirm={() => discard.startAction(attachment.id)}
       onHidden={discard.clearError}
     >
       {discard.error !== undefined && (
         <RequestErrorNotice
           title={t('uploads.discard.failed')}
           error={discard.error}
-          onRetry={discard.retry}
+          onRetry={discard.retryAction}
         />
       )}
     </ConfirmationSheet>

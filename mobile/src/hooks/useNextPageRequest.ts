@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from './useIsOnline';
 
 type PagedQuery = Pick<
   UseInfiniteQueryResult,
@@ -9,14 +9,14 @@ type PagedQuery = Pick<
 >;
 
 /** Returns an `onEndReached` handler. It waits for a running refetch, which paging would cancel. */
-export function useNextPageRequest(query: PagedQuery, rowCount: number): () => void {
+export function useNextPageRequest(query: PagedQuery, loadedCount: number): () => void {
   const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const isOnline = useIsOnline();
-  const [rowCountAtRequest, setRowCountAtRequest] = useState<number>();
-  const isRequested = hasNextPage && rowCountAtRequest === rowCount;
+  const [loadedCountAtRequest, setLoadedCountAtRequest] = useState<number>();
+  const isRequested = hasNextPage && loadedCountAtRequest === loadedCount;
   const shouldFetch = isRequested && isOnline && !isFetching && !isFetchNextPageError;
   useEffect(() => {
     if (shouldFetch) void fetchNextPage();
-  }, [shouldFetch, rowCountAtRequest, fetchNextPage]);
-  return () => setRowCountAtRequest(rowCount);
+  }, [shouldFetch, loadedCountAtRequest, fetchNextPage]);
+  return () => setLoadedCountAtRequest(loadedCount);
 }

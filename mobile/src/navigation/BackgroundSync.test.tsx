@@ -84,3 +84,14 @@ test('a change to a customer who is not listed refetches no list', async () => {
 
   expect(app.network.listRequests('listCases')).toHaveLength(requestCount);
 });
+
+test('a return to the foreground downloads no unchanged case again', async () => {
+  const app = createTestApp();
+  await createTestCase(app.agent.api);
+  await app.launchSignedIn();
+
+  await app.setAppState('background');
+  await app.setAppState('active');
+
+  expect(app.network.listRequests('getCase')).toHaveLength(1);
+});

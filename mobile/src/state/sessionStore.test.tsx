@@ -79,6 +79,16 @@ test('a session that is not kept writes no token or server data to storage', asy
   expect(readAllStorage()).toBe('');
 });
 
+test('a call in a session that is not kept writes no customer name to storage', async () => {
+  await app.launchApp();
+  await pressControl('Keep me signed in', 'switch');
+  await app.signIn();
+
+  await pressControl('Call Asha Rao');
+
+  expect(readAllStorage()).not.toContain('Asha');
+});
+
 test('a start shows cached content without waiting for the network', async () => {
   await app.launchSignedIn();
   app.network.pauseRequests('getProfile');
@@ -127,6 +137,17 @@ test('an error reading secure storage is not a sign-out', async () => {
   await pressControl('Retry');
 
   expect(screen.getByText(caseTitle)).toBeOnTheScreen();
+});
+
+test('a sign-in that fails on a storage error leaves no stored session', async () => {
+  await app.launchApp();
+  jest
+    .spyOn(app.device.keyValueStorage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('database is locked'));
+
+  await app.signIn();
+
+  expect(readAllStorage()).toBe('');
 });
 
 test('a damaged cache does not end the session', async () => {

@@ -75,12 +75,15 @@ export function createSessionStore(services: SessionServices): SessionStore {
         refreshToken: tokens.refresh_token,
         profile: await server.getProfile(tokens.access_token),
       };
-      if (login.keep_signed_in) await sessionStorage.saveSession(storedSession);
-      await startSession({
-        ...storedSession,
-        accessToken: tokens.access_token,
-        keepSignedIn: login.keep_signed_in,
-      });
+      const keepSignedIn = login.keep_signed_in;
+      try {
+        if (keepSignedIn) await sessionStorage.saveSession(storedSession);
+        await startSession({ ...storedSession, accessToken: tokens.access_token, keepSignedIn });
+      } catch (error) {
+        // The stored session would otherwise open for whoever launches the app next.
+        await sessionStorage.removeSession();
+        throw error;
+      }
     },
 
     async signOut() {

@@ -7,7 +7,6 @@ const startedCallSchema = z.object({
   idempotencyKey: z.string(),
   caseId: z.string(),
   caseNumber: z.string(),
-  customerName: z.string(),
 });
 
 /** A call that awaits its outcome. It is stored, because the system may kill the app meanwhile. */

@@ -44,6 +44,7 @@ export const account = {
     current: 'Current password',
     currentRequired: 'Enter your current password',
     currentIncorrect: 'This isn’t your current password',
+    mayBeChanged: 'This no longer works. Your earlier try may have set the new password.',
     new: 'New password',
     newHint: 'At least 8 characters',
     tooShort: 'Use at least 8 characters',

@@ -47,6 +47,7 @@ export const account: Translation<typeof source> = {
     current: 'मौजूदा पासवर्ड',
     currentRequired: 'अपना मौजूदा पासवर्ड डालें',
     currentIncorrect: 'यह आपका मौजूदा पासवर्ड नहीं है',
+    mayBeChanged: 'यह अब नहीं चल रहा। शायद पिछली कोशिश में नया पासवर्ड सेट हो गया है।',
     new: 'नया पासवर्ड',
     newHint: 'कम से कम 8 अक्षर',
     tooShort: 'कम से कम 8 अक्षर डालें',

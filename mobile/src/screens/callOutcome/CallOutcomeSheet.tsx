@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { showToast } from '../../components/Toast';
 import { callOutcomes, type CallOutcome } from '../../domain/models';
+import { useCachedCaseSummary } from '../../hooks/useCase';
 import { useSession } from '../../hooks/useSession';
 import { startedCallKey } from '../../state/startedCall';
 import { reportStorageFailure } from '../common/reportStorageFailure';
@@ -26,6 +27,7 @@ export function CallOutcomeSheet() {
   // The sheet keeps its subtitle while it closes.
   const [displayedCall, setDisplayedCall] = useState(startedCall);
   if (startedCall && startedCall !== displayedCall) setDisplayedCall(startedCall);
+  const customerName = useCachedCaseSummary(displayedCall?.caseId ?? '')?.customer.name;
 
   async function recordOutcome(callOutcome: CallOutcome) {
     if (!startedCall) return;
@@ -48,7 +50,7 @@ export function CallOutcomeSheet() {
       icon="call"
       tone="secondary"
       title={t('cases.callOutcomeQuestion')}
-      subtitle={displayedCall && `${displayedCall.customerName} · ${displayedCall.caseNumber}`}
+      subtitle={[customerName, displayedCall?.caseNumber].filter(Boolean).join(' · ')}
       onClose={() => void startedCalls.removeRecord(startedCallKey).catch(reportStorageFailure)}
     >
       {callOutcomes.map((outcome) => (

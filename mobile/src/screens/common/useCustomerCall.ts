@@ -29,7 +29,6 @@ export function useCustomerCall() {
         idempotencyKey: device.generateUuid(),
         caseId: relatedCase.id,
         caseNumber: relatedCase.case_number,
-        customerName: customer.name,
       })
       .catch(reportStorageFailure);
   };

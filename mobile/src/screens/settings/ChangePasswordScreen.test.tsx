@@ -60,3 +60,13 @@ test('a different confirmation sends nothing', async () => {
   expect(screen.getByText('The two passwords don’t match')).toBeVisible();
   expect(app.network.listRequests('changePassword')).toEqual([]);
 });
+
+test('a retry after a lost response says that the password may have changed', async () => {
+  const stopDropping = app.network.dropResponses('changePassword');
+  await submitPasswords(app.agent.password, randomUUID());
+  stopDropping();
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/may have set the new password/);
+});

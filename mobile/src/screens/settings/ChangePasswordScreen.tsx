@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { CrmError } from '../../services/api/CrmError';
+import { CrmError, isUnconfirmedFailure } from '../../services/api/CrmError';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { RequestErrorNotice } from '../common/RequestErrorNotice';
 import { useTextFieldProps } from '../common/useTextFieldProps';
@@ -23,6 +24,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { t } = useTranslation();
   const { api } = useSession();
   const isOnline = useIsOnline();
+  const [mayBeChanged, setMayBeChanged] = useState(false);
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(buildPasswordSchema(t)),
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
@@ -35,12 +37,12 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     try {
       await api.changePassword({ current_password: currentPassword, new_password: newPassword });
     } catch (error) {
+      if (isUnconfirmedFailure(error)) setMayBeChanged(true);
       if (!(error instanceof CrmError) || !error.details.fields?.current_password) throw error;
-      setError(
-        'currentPassword',
-        { message: t('account.password.currentIncorrect') },
-        { shouldFocus: true },
-      );
+      const message = mayBeChanged
+        ? t('account.password.mayBeChanged')
+        : t('account.password.currentIncorrect');
+      setError('currentPassword', { message }, { shouldFocus: true });
       return;
     }
     showToast({ message: t('account.password.changed') });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getButton, openNewCase } from './support/cameraActions';
 import { pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
-import { createTestCase, createTestCustomer } from '../../dev/testing/testData';
+import { createTestCase, createTestCustomer, moveTestCase } from '../../dev/testing/testData';
 
 const caseRequestPattern = /^GET \/cases\/[0-9a-f-]{36}$/;
 const statusRequestPattern = /^POST .*\/status$/;
@@ -83,6 +83,22 @@ test('resolving and closing', async ({ page, phone, agent, checkScreenState }) =
   await getButton(page, 'Send note').click();
   await expect(page.getByLabel('Add a note')).toBeHidden();
   await checkScreenState('case-detail/closed');
+});
+
+test('an unsent resolution on a closed case', async ({ page, phone, agent, checkScreenState }) => {
+  const { id } = await createTestCase(agent.api);
+  await phone.signIn(agent);
+  await getButton(page, /Mixer jar cracked/).click();
+  await getButton(page, 'Resolve').click();
+  await page.getByLabel('How was it resolved?').fill('Refunded ₹499 in cash.');
+  await pressSheetButton(page, 'Cancel');
+  await waitForSheetToClose(page);
+
+  await moveTestCase(agent.api, id, 'closed');
+
+  await expect(page.getByText('This case is closed')).toBeVisible();
+  await expect(getButton(page, 'Save as note')).toBeVisible();
+  await checkScreenState('case-detail/unsent-resolution');
 });
 
 test('follow-up', async ({ page, phone, agent, server, checkScreenState }) => {

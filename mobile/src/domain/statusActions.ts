@@ -1,4 +1,4 @@
-import type { CaseDetail, CaseStatus } from './models';
+import type { CaseDetail, CaseStatus, StatusChange } from './models';
 
 export interface StatusAction {
   name: 'start' | 'resume' | 'reopen' | 'hold' | 'resolve' | 'close';
@@ -22,4 +22,21 @@ export function listStatusActions(
     ...(caseDetail.status === 'new' ? [hold, resolve] : [resolve, hold]),
   ];
   return actions.filter(({ status }) => caseDetail.allowed_statuses.includes(status));
+}
+
+export function hasComment({ notes }: CaseDetail, authorId: string, body: string): boolean {
+  return notes.some(
+    (note) => note.kind === 'comment' && note.author_id === authorId && note.body === body,
+  );
+}
+
+/** Checks `note` too, because a colleague can set the same status without it. */
+export function isStatusChangeSaved(
+  caseDetail: CaseDetail,
+  authorId: string,
+  { status, note }: StatusChange,
+): boolean {
+  return (
+    caseDetail.status === status && (note === undefined || hasComment(caseDetail, authorId, note))
+  );
 }

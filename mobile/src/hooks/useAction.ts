@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { isConnectionError } from '../services/api/CrmError';
 import { useApp } from './useApp';
+import { getErrorCode, isConnectionError } from '../services/api/CrmError';
 
 interface Action<Input> {
   /** Ignored while a run is in progress, so a double tap saves once. */
@@ -14,9 +14,13 @@ interface Action<Input> {
   error: unknown;
 }
 
-/** Tracks a write that the user starts, such as saving a form. */
+/**
+ * Tracks a write that the user starts, such as saving a form. `onError` is called even after the
+ * component has unmounted, but not for a request that sign-out cancelled.
+ */
 export function useAction<Input = void>(
   performAction: (input: Input) => Promise<unknown>,
+  onError?: () => void,
 ): Action<Input> {
   const { device } = useApp();
   // State changes only at the next render, which two taps in one frame both precede.
@@ -34,6 +38,7 @@ export function useAction<Input = void>(
     } catch (error) {
       setFailure({ error, input });
       if (isConnectionError(error)) device.networkMonitor.checkReachability();
+      if (getErrorCode(error) !== 'cancelled') onError?.();
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

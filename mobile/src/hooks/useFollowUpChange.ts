@@ -23,10 +23,14 @@ async function saveFollowUpDate(
 }
 
 /** The action takes the new follow-up date, or null to remove it. */
-export function useFollowUpChange(caseDetail: CaseDetail, onChanged: () => void) {
+export function useFollowUpChange(
+  caseDetail: CaseDetail,
+  onChanged: () => void,
+  onFailure: () => void,
+) {
   const { api, queryClient } = useSession();
   return useAction(async (date: CalendarDate | null) => {
     cacheSavedCase(queryClient, await saveFollowUpDate(api, caseDetail, date));
     onChanged();
-  });
+  }, onFailure);
 }

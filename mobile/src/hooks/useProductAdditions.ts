@@ -1,69 +1,39 @@
-import { useMutation, useMutationState, type MutationState } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useApp } from './useApp';
-import { useProductMutationOptions } from './useProductMutationOptions';
 import { useSession } from './useSession';
-import type { CaseProduct, NewCaseProduct } from '../domain/models';
+import type { CrmErrorCode } from '../services/api/CrmError';
+import {
+  isAdditionPending,
+  sortAdditions,
+  type ProductAddition,
+} from '../services/uploads/productAddition';
 
-interface ProductAddition {
-  idempotencyKey: string;
-  product: Required<NewCaseProduct>;
-}
-
-export interface UnsavedAddition extends ProductAddition {
-  /** Null while the addition is waiting or being sent. */
-  error: Error | null;
-}
-
-/**
- * Adds products to a case. The mutation cache holds each unsaved addition, so a failed one is
- * still listed when the user returns to the case.
- */
-export function useProductAdditions(caseId: string, onFailure: () => void) {
-  const { device } = useApp();
-  const { api, queryClient } = useSession();
-  const mutationKey = ['addCaseProduct', caseId];
-  const { mutate } = useMutation({
-    ...useProductMutationOptions(caseId, onFailure),
-    mutationKey,
-    gcTime: Infinity,
-    mutationFn: ({ product, idempotencyKey }: ProductAddition) =>
-      api.addCaseProduct(caseId, product, idempotencyKey),
-  });
-  const unsavedAdditions = useMutationState<MutationState<CaseProduct, Error, ProductAddition>>({
-    filters: { mutationKey, predicate: ({ state }) => state.status !== 'success' },
-  }).flatMap(({ variables, error }): UnsavedAddition[] =>
-    variables ? [{ ...variables, error }] : [],
+/** Returns the unsaved additions of one case, or of every case, oldest first. */
+export function useProductAdditions(caseId?: string): ProductAddition[] {
+  return useStore(
+    useSession().productQueue.additions,
+    useShallow((additionsByKey) =>
+      sortAdditions(additionsByKey).filter(
+        (addition) => caseId === undefined || addition.caseId === caseId,
+      ),
+    ),
   );
+}
 
-  function findFailedMutation({ idempotencyKey }: ProductAddition) {
-    return queryClient.getMutationCache().find({
-      mutationKey,
-      status: 'error',
-      predicate: ({ state }) =>
-        (state.variables as ProductAddition).idempotencyKey === idempotencyKey,
-    });
+/** True while an addition may still change the quantity of one of the case's rows. */
+export function useHasPendingAddition(caseId: string): boolean {
+  return useProductAdditions(caseId).some(isAdditionPending);
+}
+
+/** `lastErrorCode` stays set during the next attempt, so automatic retries move no layout. */
+export function useAdditionStatus({ idempotencyKey }: ProductAddition) {
+  const { productQueue } = useSession();
+  const status = useStore(productQueue.taskStatuses, (statuses) => statuses[idempotencyKey]);
+  const [lastErrorCode, setLastErrorCode] = useState<CrmErrorCode>();
+  if (status?.state === 'backoff' && status.errorCode !== lastErrorCode) {
+    setLastErrorCode(status.errorCode);
   }
-
-  function discardAddition(addition: ProductAddition) {
-    const mutation = findFailedMutation(addition);
-    if (mutation) queryClient.getMutationCache().remove(mutation);
-  }
-
-  /** Ignored unless the addition is still failed, so a double tap retries once. */
-  function retryAddition(addition: ProductAddition) {
-    if (!findFailedMutation(addition)) return;
-    discardAddition(addition);
-    mutate({ idempotencyKey: addition.idempotencyKey, product: addition.product });
-  }
-
-  return {
-    unsavedAdditions,
-    addProduct: (product: ProductAddition['product']) =>
-      mutate({ idempotencyKey: device.generateUuid(), product }),
-    acceptUnknownProduct: ({ idempotencyKey, product }: ProductAddition) =>
-      retryAddition({ idempotencyKey, product: { ...product, allow_unknown_product: true } }),
-    retryAddition,
-    discardAddition,
-  };
+  return { isSending: status?.state === 'running', lastErrorCode };
 }

@@ -5,8 +5,10 @@ import { openCaseDraftStore, openCustomerDraftStore } from './formDrafts';
 import { openNoteDraftStore, openResolutionDraftStore, removeQueuedDrafts } from './noteDrafts';
 import { openStartedCallStore } from './startedCall';
 import type { CrmApi } from '../services/api/CrmApi';
-import { cacheCreatedNote, replaceCachedAttachment } from '../services/cache/cacheUpdates';
 import type { SessionDevice } from '../services/AppServices';
+import { cacheCreatedNote, replaceCachedAttachment } from '../services/cache/cacheUpdates';
+import { cacheSavedProduct } from '../services/cache/productCache';
+import { openProductQueue } from '../services/uploads/productQueue';
 import { openUploadQueue } from '../services/uploads/uploadQueue';
 
 interface UserDataOptions {
@@ -29,6 +31,7 @@ export async function openUserData({ api, device, queryClient, userId, signal }:
     noteDrafts,
     resolutionDrafts,
     startedCalls,
+    productQueue,
     uploadQueue,
   ] = await Promise.all([
     openFilterStore(storage, userId),
@@ -37,6 +40,13 @@ export async function openUserData({ api, device, queryClient, userId, signal }:
     openNoteDraftStore(storage, userId),
     openResolutionDraftStore(storage, userId),
     openStartedCallStore(storage, userId),
+    openProductQueue({
+      api,
+      device,
+      userId,
+      signal,
+      onProductAdded: (savedRow) => cacheSavedProduct(queryClient, savedRow),
+    }),
     openUploadQueue({
       api,
       device,
@@ -59,6 +69,7 @@ export async function openUserData({ api, device, queryClient, userId, signal }:
     noteDrafts,
     resolutionDrafts,
     startedCalls,
+    productQueue,
     uploadQueue,
   };
 }
@@ -68,9 +79,15 @@ export function hasUnsentWork({
   customerDrafts,
   noteDrafts,
   resolutionDrafts,
+  productQueue,
   uploadQueue,
 }: UserData): boolean {
-  return [caseDrafts, customerDrafts, noteDrafts, resolutionDrafts, uploadQueue.notes].some(
-    (store) => Object.keys(store.getState()).length > 0,
-  );
+  return [
+    caseDrafts,
+    customerDrafts,
+    noteDrafts,
+    resolutionDrafts,
+    productQueue.additions,
+    uploadQueue.notes,
+  ].some((store) => Object.keys(store.getState()).length > 0);
 }

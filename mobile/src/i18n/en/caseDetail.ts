@@ -27,6 +27,11 @@ export const caseDetail = {
     close: 'Close case',
   },
   statusFailed: 'Couldn’t change the status',
+  notSaved: {
+    status: 'The status change on {{caseNumber}} wasn’t saved',
+    followUp: 'The follow-up on {{caseNumber}} wasn’t saved',
+    product: 'A product change on {{caseNumber}} wasn’t saved',
+  },
   resolution: {
     title: 'Resolve this case',
     subtitle: 'It stays listed until it is closed.',
@@ -35,6 +40,9 @@ export const caseDetail = {
     required: 'Write how the case was resolved',
     unavailable: 'This case has changed, and you can’t resolve it now',
     saveAsNote: 'Save as note',
+    unsent: 'Your resolution wasn’t sent',
+    discardTitle: 'Discard your resolution?',
+    discardMessage: 'The text won’t be sent, and will be deleted from this phone.',
   },
   closing: {
     title: 'Close this case?',

@@ -14,7 +14,7 @@ export const products = {
   adding: 'Adding {{code}}',
   addingOffline: 'It will be added when you reconnect.',
   addFailed: 'Couldn’t add {{code}}',
-  changeNotSaved: 'A product change on {{caseNumber}} wasn’t saved',
+  queuedQuantity: 'Product, quantity {{quantity}}',
   discard: 'Discard',
   invalidCode: 'A code has up to 20 letters and digits',
   unknown: {

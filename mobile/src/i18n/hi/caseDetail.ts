@@ -30,6 +30,11 @@ export const caseDetail: Translation<typeof source> = {
     close: 'केस बंद करें',
   },
   statusFailed: 'स्थिति नहीं बदल सकी',
+  notSaved: {
+    status: '{{caseNumber}} की स्थिति का बदलाव सेव नहीं हुआ',
+    followUp: '{{caseNumber}} का फ़ॉलो-अप सेव नहीं हुआ',
+    product: '{{caseNumber}} में प्रोडक्ट का बदलाव सेव नहीं हुआ',
+  },
   resolution: {
     title: 'यह केस हल करें',
     subtitle: 'बंद होने तक यह सूची में रहेगा।',
@@ -38,6 +43,9 @@ export const caseDetail: Translation<typeof source> = {
     required: 'लिखें कि केस कैसे हल हुआ',
     unavailable: 'यह केस बदल गया है, अब आप इसे हल नहीं कर सकते',
     saveAsNote: 'नोट में सेव करें',
+    unsent: 'आपका लिखा हल भेजा नहीं गया',
+    discardTitle: 'अपना लिखा हल हटाएँ?',
+    discardMessage: 'यह भेजा नहीं जाएगा और इस फ़ोन से मिट जाएगा।',
   },
   closing: {
     title: 'यह केस बंद करें?',

@@ -17,7 +17,7 @@ export const products: Translation<typeof source> = {
   adding: '{{code}} जोड़ा जा रहा है',
   addingOffline: 'यह नेटवर्क आने पर जुड़ जाएगा।',
   addFailed: '{{code}} नहीं जुड़ सका',
-  changeNotSaved: '{{caseNumber}} में प्रोडक्ट का बदलाव सेव नहीं हुआ',
+  queuedQuantity: 'प्रोडक्ट, मात्रा {{quantity}}',
   discard: 'रहने दें',
   invalidCode: 'कोड में 20 तक अंग्रेज़ी अक्षर और अंक होते हैं',
   unknown: {

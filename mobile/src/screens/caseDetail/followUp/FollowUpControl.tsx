@@ -10,11 +10,17 @@ import { useFollowUpChange } from '../../../hooks/useFollowUpChange';
 import { space } from '../../../theme';
 import { CaseWriteErrorNotice } from '../CaseWriteErrorNotice';
 import { ProgressLabel } from '../ProgressLabel';
+import { useFailureToast } from '../useFailureToast';
 
 export function FollowUpControl({ caseDetail }: { caseDetail: CaseDetail }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const followUpChange = useFollowUpChange(caseDetail, () => setIsSheetOpen(false));
+  const reportFailureIfUnfocused = useFailureToast(caseDetail, 'followUp');
+  const followUpChange = useFollowUpChange(
+    caseDetail,
+    () => setIsSheetOpen(false),
+    reportFailureIfUnfocused,
+  );
 
   function closeSheet() {
     setIsSheetOpen(false);

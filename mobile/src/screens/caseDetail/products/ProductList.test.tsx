@@ -134,6 +134,29 @@ test('Retry saves every step of a failed change', async () => {
   expect(listProductRows()).toEqual(['Mixer grinder: 5']);
 });
 
+test('a scan after a failed step raises the requested quantity', async () => {
+  const { app } = await renderCaseWithMixer(1);
+  app.network.failRequests('setCaseProductQuantity', 'timeout');
+  await pressControl(increaseName);
+
+  await scanBarcode(mixer.ean);
+
+  expect(screen.getByText('Couldn’t change the quantity to 3')).toBeVisible();
+});
+
+test('Retry of a failed step keeps later scans', async () => {
+  const { app } = await renderCaseWithMixer(2);
+  const restoreRequests = app.network.failRequests('setCaseProductQuantity', 'timeout');
+  await pressControl(decreaseName);
+  restoreRequests();
+  await scanBarcode(mixer.ean);
+  await scanBarcode(mixer.ean);
+
+  await pressControl('Retry');
+
+  expect(listProductRows()).toEqual(['Mixer grinder: 3']);
+});
+
 test('a lost response shows no error once a live update confirms the quantity', async () => {
   const { app } = await renderCaseWithMixer(1);
   app.network.dropResponses('setCaseProductQuantity');

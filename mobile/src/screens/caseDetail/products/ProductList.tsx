@@ -21,7 +21,7 @@ export function ProductList({ caseDetail, disabled, onFailure }: ProductListProp
   // The row outlasts `isConfirming`, so that the sheet keeps its text while it closes.
   const [rowToRemove, setRowToRemove] = useState<CaseProduct>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useProductRemoval(() => setIsConfirming(false));
+  const removal = useProductRemoval(() => setIsConfirming(false), onFailure);
 
   function requestRemoval(row: CaseProduct) {
     removal.clearError();

@@ -69,7 +69,7 @@ export function ProductRow({ row, canEdit, disabled, onRemove, onFailure }: Prod
         <RequestErrorNotice
           title={t('products.quantityFailed', { quantity: failure.requestedQuantity })}
           error={failure.error}
-          onRetry={failure.retry}
+          onRetry={failure.retryChange}
         />
       )}
     </View>

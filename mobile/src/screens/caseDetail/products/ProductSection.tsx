@@ -12,12 +12,15 @@ import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/Toast';
 import { hasUnknownProduct } from '../../../domain/caseProducts';
 import type { CaseDetail, NewCaseProduct } from '../../../domain/models';
+import { useApp } from '../../../hooks/useApp';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useProductAdditions } from '../../../hooks/useProductAdditions';
+import { useHasPendingAddition, useProductAdditions } from '../../../hooks/useProductAdditions';
+import { useSession } from '../../../hooks/useSession';
 import { space } from '../../../theme';
+import { reportStorageFailure } from '../../common/reportStorageFailure';
+import { useFailureToast } from '../useFailureToast';
 
 interface ProductSectionProps {
   caseDetail: CaseDetail;
@@ -29,22 +32,20 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
   const { id: caseId, case_number: caseNumber, can_edit: canEdit, products } = caseDetail;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { device } = useApp();
+  const { productQueue } = useSession();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactWidth();
   const isRevealPending = useRef(false);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
-  const additions = useProductAdditions(caseId, reportUnseenFailure);
-  const { unsavedAdditions } = additions;
+  const unsavedAdditions = useProductAdditions(caseId);
   // A stepper sends a total, which would overwrite what an earlier addition merges into its row.
-  const isAdding = unsavedAdditions.some(({ error }) => error === null);
-
-  function reportUnseenFailure() {
-    if (navigation.isFocused()) return;
-    showToast({ icon: 'error', message: t('products.changeNotSaved', { caseNumber }) });
-  }
+  const isAdding = useHasPendingAddition(caseId);
+  const reportFailureIfUnfocused = useFailureToast(caseDetail, 'product');
 
   function addProduct(product: Required<NewCaseProduct>) {
-    additions.addProduct(product);
+    const addition = { idempotencyKey: device.generateUuid(), caseId, caseNumber, product };
+    productQueue.enqueueAddition(addition, reportFailureIfUnfocused).catch(reportStorageFailure);
     isRevealPending.current = true;
   }
 
@@ -84,18 +85,12 @@ export function ProductSection({ caseDetail, onReveal }: ProductSectionProps) {
         )}
       </SectionHeader>
       {unsavedAdditions.map((addition) => (
-        <UnsavedAdditionCard
-          key={addition.idempotencyKey}
-          addition={addition}
-          onRetry={() => additions.retryAddition(addition)}
-          onAcceptUnknown={() => additions.acceptUnknownProduct(addition)}
-          onDiscard={() => additions.discardAddition(addition)}
-        />
+        <UnsavedAdditionCard key={addition.idempotencyKey} addition={addition} />
       ))}
       <ProductList
         caseDetail={caseDetail}
         disabled={!isOnline || isAdding}
-        onFailure={reportUnseenFailure}
+        onFailure={reportFailureIfUnfocused}
       />
       {products.length === 0 && unsavedAdditions.length === 0 && (
         <Card>

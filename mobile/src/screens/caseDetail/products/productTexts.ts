@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { CaseProduct } from '../../../domain/models';
-import { CrmError } from '../../../services/api/CrmError';
-import { describeError } from '../../common/describeError';
+import type { AdditionRefusal } from '../../../services/uploads/productAddition';
 
 export function getProductName(t: TFunction, row: CaseProduct): string {
   return row.product_id === null ? t('products.unknownName') : row.name;
@@ -13,9 +12,7 @@ export function getDistinctProductName(t: TFunction, row: CaseProduct): string {
   return row.product_id === null ? `${t('products.unknownName')} ${row.code}` : row.name;
 }
 
-export function describeAdditionError(t: TFunction, error: unknown): string {
-  if (error instanceof CrmError && error.code === 'validation_failed') {
-    return t(error.details.fields?.code ? 'products.invalidCode' : 'products.quantityLimit');
-  }
-  return describeError(t, error);
+export function describeRefusal(t: TFunction, { code, field }: AdditionRefusal): string {
+  if (code !== 'validation_failed') return t(`errors.${code}`);
+  return t(field === 'code' ? 'products.invalidCode' : 'products.quantityLimit');
 }

@@ -103,17 +103,68 @@ test('reloading after a conflict keeps the text for the next attempt', async () 
   expect(listComments(await getSavedCase())).toEqual([resolution]);
 });
 
-test('resolving again after a lost response stores the note once', async () => {
-  const { app, getSavedCase } = await renderCaseDetail();
+describe('a resolution whose response is lost', () => {
+  beforeEach(async () => {
+    const { app } = await renderCaseDetail();
+    await typeResolution();
+    const restoreResponses = app.network.dropResponses('changeCaseStatus');
+    await pressControl('Resolve');
+    restoreResponses();
+    await advanceTime();
+  });
+
+  test('closes the sheet without an error once a live update confirms it', () => {
+    expect(screen.queryByLabelText(noteLabel)).toBeNull();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('leaves no draft', async () => {
+    await pressControl('Reopen');
+    await pressControl('Resolve');
+
+    expect(screen.getByLabelText(noteLabel)).toHaveDisplayValue('');
+  });
+});
+
+test('a colleague’s resolution does not confirm the user’s failed one', async () => {
+  const { app, caseId } = await renderCaseDetail();
   await typeResolution();
-  const restoreResponses = app.network.dropResponses('changeCaseStatus');
+  app.network.failRequests('changeCaseStatus', 'timeout');
+  await pressControl('Resolve');
+
+  await applyLiveChange(() => moveTestCase(app.manager.api, caseId, 'resolved'));
+
+  expect(screen.getByLabelText(noteLabel)).toHaveDisplayValue(resolution);
+});
+
+/** Commits the resolution, but lets neither its response nor a refetch confirm it. */
+async function resolveWithoutConfirmation() {
+  const context = await renderCaseDetail();
+  await typeResolution();
+  const resumeRefetch = context.app.network.pauseRequests('getCase');
+  const restoreResponses = context.app.network.dropResponses('changeCaseStatus');
   await pressControl('Resolve');
   restoreResponses();
+  return { ...context, resumeRefetch };
+}
+
+test('resolving again after a lost response stores the note once', async () => {
+  const { getSavedCase } = await resolveWithoutConfirmation();
 
   await pressControl('Resolve');
 
   expect(screen.queryByLabelText(noteLabel)).toBeNull();
   expect(listComments(await getSavedCase())).toEqual([resolution]);
+});
+
+test('text that was edited before a late confirmation is kept', async () => {
+  const { resumeRefetch } = await resolveWithoutConfirmation();
+  await fillField(noteLabel, 'Refunded by UPI.');
+
+  resumeRefetch();
+  await advanceTime();
+
+  expect(screen.getByText('Refunded by UPI.')).toBeVisible();
 });
 
 test('Retry sends text that was edited after the failure', async () => {

@@ -2,10 +2,11 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { UnsentResolutionCard } from './UnsentResolutionCard';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
-import type { CaseDetail } from '../../../domain/models';
+import type { CaseDetail, StatusChange } from '../../../domain/models';
 import { countExcessCharacters } from '../../../domain/noteLimits';
 import { normalizeText } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
@@ -14,24 +15,24 @@ import { useStatusChange } from '../../../hooks/useStatusChange';
 import { statusAppearances } from '../../common/caseAppearance';
 import { NoteTemplateChips } from '../../notes/NoteTemplateChips';
 import { CaseWriteErrorNotice } from '../CaseWriteErrorNotice';
+import { useFailureToast } from '../useFailureToast';
 
 interface ResolveSheetProps {
   caseDetail: CaseDetail;
   isVisible: boolean;
+  onOpen: () => void;
   onClose: () => void;
 }
 
-/** A request that fails after the sheet was dismissed shows its error where this is rendered. */
-export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetProps) {
+/** While the sheet is dismissed, a failed request or an unusable draft is shown inline. */
+export function ResolveSheet({ caseDetail, isVisible, onOpen, onClose }: ResolveSheetProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const draft = useResolutionDraft(caseDetail);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
-  const statusChange = useStatusChange(caseDetail, () => {
-    changeText('');
-    closeSheet();
-  });
+  const reportFailureIfUnfocused = useFailureToast(caseDetail, 'status');
+  const statusChange = useStatusChange(caseDetail, completeResolution, reportFailureIfUnfocused);
   const noteSave = useAction(() =>
     draft.sendAsNote().then(closeSheet, () => setHasStorageFailed(true)),
   );
@@ -39,8 +40,8 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
   const note = normalizeText(draft.text);
   // A live update can report the user's own change before its response arrives.
   const isAwaitingResponse = statusChange.isRunning || statusChange.isUnconfirmed;
-  const isUnavailable =
-    isVisible && !isAwaitingResponse && !caseDetail.allowed_statuses.includes('resolved');
+  const canResolve = isAwaitingResponse || caseDetail.allowed_statuses.includes('resolved');
+  const isUnavailable = isVisible && !canResolve;
   const isNoteRequired = caseDetail.resolution_note_required || isUnavailable;
   const excessCount = countExcessCharacters(note);
   const lengthError = excessCount > 0 ? t('notes.tooLong', { count: excessCount }) : undefined;
@@ -61,6 +62,12 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
     onClose();
   }
 
+  function completeResolution({ note: savedNote = '' }: StatusChange) {
+    // Text that was edited after a lost response has not been sent.
+    if (note === savedNote) changeText('');
+    closeSheet();
+  }
+
   function submitSheet() {
     setIsSubmitted(true);
     if (isNoteMissing || lengthError) inputRef.current?.focus();
@@ -78,6 +85,9 @@ export function ResolveSheet({ caseDetail, isVisible, onClose }: ResolveSheetPro
   return (
     <>
       {!isVisible && errorNotice}
+      {!isVisible && !canResolve && (
+        <UnsentResolutionCard caseDetail={caseDetail} onEdit={onOpen} />
+      )}
       <ConfirmationSheet
         {...statusAppearances.resolved}
         isVisible={isVisible}

@@ -13,6 +13,7 @@ import { useStatusChange } from '../../../hooks/useStatusChange';
 import { space } from '../../../theme';
 import { statusAppearances } from '../../common/caseAppearance';
 import { CaseWriteErrorNotice } from '../CaseWriteErrorNotice';
+import { useFailureToast } from '../useFailureToast';
 
 const actionIcons: Record<StatusAction['name'], IconName> = {
   start: 'play-arrow',
@@ -29,17 +30,17 @@ export function StatusControl({ caseDetail }: { caseDetail: CaseDetail }) {
   const isOnline = useIsOnline();
   const [isResolving, setIsResolving] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
-  const statusChange = useStatusChange(caseDetail, () => setIsClosing(false));
+  const reportFailureIfUnfocused = useFailureToast(caseDetail, 'status');
+  const statusChange = useStatusChange(
+    caseDetail,
+    () => setIsClosing(false),
+    reportFailureIfUnfocused,
+  );
   const actions = listStatusActions(caseDetail);
 
   function resetChange() {
     setIsClosing(false);
     statusChange.clearError();
-  }
-
-  // After a lost response, a refetch can show that the change was saved.
-  if (statusChange.isUnconfirmed && statusChange.requestedStatus === caseDetail.status) {
-    resetChange();
   }
 
   function selectStatus(status: CaseStatus) {
@@ -80,6 +81,7 @@ export function StatusControl({ caseDetail }: { caseDetail: CaseDetail }) {
       <ResolveSheet
         caseDetail={caseDetail}
         isVisible={isResolving}
+        onOpen={() => setIsResolving(true)}
         onClose={() => setIsResolving(false)}
       />
       <ConfirmationSheet

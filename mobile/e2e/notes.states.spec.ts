@@ -143,3 +143,39 @@ test('waiting to send', async ({ page, phone, server, agent, checkScreenState })
   await expect(page.getByText('Everything is sent')).toBeVisible();
   await checkScreenState('upload-queue/empty');
 });
+
+test('drafts', async ({ page, phone, agent, checkScreenState }) => {
+  const { customer } = await createTestCase(agent.api);
+  await openOnlyCase(phone, agent);
+  await attachPhoto(page);
+  await attachBill(phone);
+  await getNoteInput(page).fill('The crack runs along the base.');
+  await getButton(page, 'Resolve').click();
+  await page.getByRole('textbox', { name: 'How was it resolved?' }).fill(longestBody);
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  const mobileInput = page.getByRole('textbox', { name: 'Mobile number' });
+  await mobileInput.fill(customer.mobile);
+  await getButton(page, 'New Case').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Kettle does not heat');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await getButton(page, 'Close').click();
+  await mobileInput.fill('6123456780');
+  await getButton(page, 'Create customer with this number').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Imran Sheikh');
+
+  await phone.restartApp();
+  await openUploadQueue(page);
+  await expect(getButton(page, /^Open draft/)).toHaveCount(4);
+  await checkScreenState('upload-queue/drafts');
+
+  const lastDiscardButton = getButton(page, /^Discard draft: New customer/);
+  await lastDiscardButton.scrollIntoViewIfNeeded();
+  await checkScreenState('upload-queue/form-drafts');
+
+  await lastDiscardButton.click();
+  await expect(getButton(page, 'Keep')).toBeInViewport({ ratio: 1 });
+  await checkScreenState('upload-queue/discard-draft');
+});

@@ -8,7 +8,7 @@ export type FormValues = Record<string, string>;
 
 /** Returns the entries of `values` that differ from `baseValues`. */
 export function selectChanges<Values extends FormValues>(
-  baseValues: Values,
+  baseValues: Partial<Values>,
   values: Partial<Values>,
 ): Partial<Values> {
   const changes: Partial<Values> = {};
@@ -17,6 +17,16 @@ export function selectChanges<Values extends FormValues>(
       changes[name] = values[name];
     }
   }
+  return changes;
+}
+
+/** Returns the entries of `values` that differ from at least one of `snapshots`. */
+export function selectChangesSince<Values extends FormValues>(
+  snapshots: Partial<Values>[],
+  values: Values,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const snapshot of snapshots) Object.assign(changes, selectChanges(snapshot, values));
   return changes;
 }
 

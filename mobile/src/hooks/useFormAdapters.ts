@@ -13,6 +13,7 @@ import type { FormDraftStore } from '../state/formDrafts';
 
 export interface VersionedResource {
   id: string;
+  created_at: string;
   updated_at: string;
 }
 
@@ -20,6 +21,7 @@ export interface VersionedResource {
 export interface FormAdapter<Resource, Values> {
   drafts: FormDraftStore<Values>;
   getFormValues(resource: Resource): Values;
+  getCaseNumber?(resource: Resource): string;
   /** Omits the changes that `resource` has already. */
   selectUnsavedChanges(resource: Resource, changes: Partial<Values>): Partial<Values>;
   /** Omits the changes that the user cannot make to `resource`. */
@@ -50,6 +52,7 @@ export function useCaseFormAdapter(): FormAdapter<CaseDetail, CaseFormValues> {
   return {
     drafts: caseDrafts,
     getFormValues: getCaseFormValues,
+    getCaseNumber: (savedCase) => savedCase.case_number,
     selectUnsavedChanges: (savedCase, changes) =>
       selectUnsavedCaseChanges(savedCase, changes, profile.id),
     selectPermittedChanges: selectPermittedCaseChanges,

@@ -6,7 +6,10 @@ import { createNoteDraftEditor, type NoteDraftEditor } from '../state/noteDraftE
 import type { NoteDraft } from '../state/noteDrafts';
 
 /** Returns the contents of a case's note input, and the functions that change them. */
-export function useNoteDraft(caseId: string): Pick<NoteDraft, 'body' | 'files'> & NoteDraftEditor {
+export function useNoteDraft(
+  caseId: string,
+  caseNumber: string,
+): Pick<NoteDraft, 'body' | 'files'> & NoteDraftEditor {
   const { device } = useApp();
   const { noteDrafts, uploadQueue } = useSession();
   const userId = useProfile().id;
@@ -17,6 +20,6 @@ export function useNoteDraft(caseId: string): Pick<NoteDraft, 'body' | 'files'> 
   return {
     body: draft?.body ?? '',
     files: draft?.files ?? [],
-    ...createNoteDraftEditor({ noteDrafts, uploadQueue, device, userId, caseId }),
+    ...createNoteDraftEditor({ noteDrafts, uploadQueue, device, userId, caseId, caseNumber }),
   };
 }

@@ -9,12 +9,12 @@ import { normalizeText } from '../domain/text';
 export function useResolutionDraft({ id: caseId, case_number: caseNumber }: CaseSummary) {
   const { device } = useApp();
   const { resolutionDrafts, uploadQueue } = useSession();
-  const text = useStore(resolutionDrafts, (drafts) => drafts[caseId] ?? '');
+  const text = useStore(resolutionDrafts, (drafts) => drafts[caseId]?.text ?? '');
 
   function setText(newText: string): Promise<void> {
     return newText === ''
       ? resolutionDrafts.removeRecord(caseId)
-      : resolutionDrafts.saveRecord(caseId, newText);
+      : resolutionDrafts.saveRecord(caseId, { caseNumber, text: newText });
   }
 
   async function sendAsNote(): Promise<void> {

@@ -21,7 +21,7 @@ export function useResourceUpdate<Resource extends VersionedResource, Values ext
   }
 
   return async function updateResource(base: Resource, values: Values): Promise<void> {
-    const changes = selectChanges(adapter.getFormValues(base), values);
+    const changes = selectChanges<Values>(adapter.getFormValues(base), values);
     if (!hasChanges(changes) && submissions.current.length === 0) return;
     submissions.current.push(values);
     try {

@@ -13,6 +13,10 @@ export interface FormDraft<Values> {
   changes: Partial<Values>;
   /** The `updated_at` that an edit started from. */
   updatedAt?: string;
+  /** Identifies an edited case in the list of drafts, also when the case cannot be fetched. */
+  caseNumber?: string;
+  /** The values of each creation request so far. The server may have committed any of them. */
+  submissions?: Partial<Values>[];
   /** Set when the changes were typed in a creation form whose request had already succeeded. */
   isFromCreationForm?: boolean;
 }
@@ -24,6 +28,7 @@ const draftSchema = z.object({
   idempotencyKey: z.string(),
   scopes: z.array(z.string()),
   updatedAt: z.string().optional(),
+  caseNumber: z.string().optional(),
   isFromCreationForm: z.boolean().optional(),
 });
 
@@ -47,7 +52,10 @@ export function openCaseDraftStore(
   userId: string,
 ): Promise<FormDraftStore<CaseFormValues>> {
   return openRecordStore(storage, `users/${userId}/caseDrafts`, {
-    schema: draftSchema.extend({ changes: caseChangesSchema }),
+    schema: draftSchema.extend({
+      changes: caseChangesSchema,
+      submissions: z.array(caseChangesSchema).optional(),
+    }),
     migrations: [],
   });
 }
@@ -57,9 +65,29 @@ export function openCustomerDraftStore(
   userId: string,
 ): Promise<FormDraftStore<CustomerFormValues>> {
   return openRecordStore(storage, `users/${userId}/customerDrafts`, {
-    schema: draftSchema.extend({ changes: customerChangesSchema }),
+    schema: draftSchema.extend({
+      changes: customerChangesSchema,
+      submissions: z.array(customerChangesSchema).optional(),
+    }),
     migrations: [],
   });
+}
+
+const creationScopePrefix = 'new/';
+
+/** `identity` is the customer's id for a new case, and the mobile number for a new customer. */
+export function buildCreationScope(identity: string): string {
+  return creationScopePrefix + identity;
+}
+
+export function findCreationIdentity(scopes: string[]): string | undefined {
+  const creationScope = scopes.find((scope) => scope.startsWith(creationScopePrefix));
+  return creationScope?.slice(creationScopePrefix.length);
+}
+
+/** Returns undefined for the draft of a creation form. */
+export function getEditedResourceId<Values>(draft: FormDraft<Values>): string | undefined {
+  return draft.updatedAt === undefined ? undefined : draft.scopes[0];
 }
 
 export function findFormDraft<Values>(

@@ -20,7 +20,7 @@ export interface NoteDraftEditor {
   attachFiles: (files: LocalFile[]) => Promise<FileRefusal[]>;
   removeFile: (relativePath: string) => Promise<void>;
   /** Passes the draft to the upload queue. Does nothing unless the draft is sendable. */
-  sendDraft: (caseNumber: string) => Promise<void>;
+  sendDraft: () => Promise<void>;
 }
 
 interface NoteDraftEditorOptions {
@@ -29,6 +29,7 @@ interface NoteDraftEditorOptions {
   device: Pick<DeviceServices, 'fileStorage' | 'generateUuid'>;
   userId: string;
   caseId: string;
+  caseNumber: string;
 }
 
 export function createNoteDraftEditor({
@@ -37,13 +38,14 @@ export function createNoteDraftEditor({
   device: { fileStorage, generateUuid },
   userId,
   caseId,
+  caseNumber,
 }: NoteDraftEditorOptions): NoteDraftEditor {
   /** A draft that the queue is storing counts as sent, so an edit meanwhile starts the next one. */
   function getDraft(): NoteDraft {
     const draft = noteDrafts.getState()[caseId];
     return draft && !uploadQueue.notes.getState()[draft.idempotencyKey]
       ? draft
-      : { idempotencyKey: generateUuid(), body: '', files: [] };
+      : { idempotencyKey: generateUuid(), caseNumber, body: '', files: [] };
   }
 
   function updateDraft(changes: Partial<NoteDraft>): Promise<void> {
@@ -99,12 +101,12 @@ export function createNoteDraftEditor({
       fileStorage.deleteFile(relativePath);
     },
 
-    async sendDraft(caseNumber) {
+    async sendDraft() {
       const draft = getDraft();
       if (!isNoteSendable(draft)) return;
       const body = normalizeText(draft.body);
       try {
-        await uploadQueue.enqueueNote({ ...draft, body, caseId, caseNumber });
+        await uploadQueue.enqueueNote({ ...draft, body, caseId });
       } catch (error) {
         await restoreDraft(draft);
         throw error;

@@ -7,10 +7,14 @@ import type { UploadQueue } from '../services/uploads/uploadQueue';
 
 const noteDraftSchema = z.object({
   idempotencyKey: z.string(),
+  caseNumber: z.string(),
   body: z.string(),
   files: z.array(storedFileSchema),
 });
 
+const resolutionDraftSchema = z.object({ caseNumber: z.string(), text: z.string() });
+
+export type ResolutionDraft = z.infer<typeof resolutionDraftSchema>;
 export type NoteDraft = z.infer<typeof noteDraftSchema>;
 
 /** The contents of the note input, keyed by case id. */
@@ -28,9 +32,9 @@ export function openNoteDraftStore(
 export function openResolutionDraftStore(
   storage: KeyValueStorage,
   userId: string,
-): Promise<RecordStore<string>> {
+): Promise<RecordStore<ResolutionDraft>> {
   return openRecordStore(storage, `users/${userId}/resolutionDrafts`, {
-    schema: z.string(),
+    schema: resolutionDraftSchema,
     migrations: [],
   });
 }

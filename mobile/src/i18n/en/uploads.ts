@@ -2,7 +2,8 @@ export const uploads = {
   title: 'Waiting to send',
   offline: 'Notes will send when you reconnect.',
   emptyTitle: 'Everything is sent',
-  emptyMessage: 'Notes and files that you add without a connection wait here until they are sent.',
+  emptyMessage:
+    'Your drafts, and notes and files that you add without a connection, wait here until they are sent.',
   openCase: 'Open case {{caseNumber}}',
   noteState: {
     pending: 'Pending',
@@ -37,6 +38,20 @@ export const uploads = {
     filesTitle_one: 'Discard this file?',
     filesTitle_other: 'Discard {{count}} files?',
     filesMessage: '{{fileNames}} will be deleted from this phone. The rest of the note stays.',
+  },
+  drafts: {
+    title: 'Drafts',
+    hint: 'These stay on this phone until you finish or discard them.',
+    note: 'Note',
+    resolution: 'Resolution',
+    open: 'Open',
+    openDraft: 'Open draft: {{name}}',
+    shareDraft: 'Share draft: {{name}}',
+    discardDraft: 'Discard draft: {{name}}',
+    valueChanged: 'Changed',
+    valueRemoved: 'Removed',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'Everything in it will be deleted from this phone.',
   },
   unavailable: {
     title: 'This file isn’t uploaded',

@@ -26,6 +26,7 @@ export function PhotoCaptureScreen({ navigation, route }: ScreenProps<'PhotoCapt
       <MediaScreen>
         <PhotoReview
           caseId={route.params.caseId}
+          caseNumber={route.params.caseNumber}
           photoUri={photoUri}
           onRetake={() => setPhotoUri(undefined)}
           onAttached={closeScreen}

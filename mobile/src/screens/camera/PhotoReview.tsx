@@ -16,17 +16,24 @@ import { reportStorageFailure } from '../common/reportStorageFailure';
 
 interface PhotoReviewProps {
   caseId: string;
+  caseNumber: string;
   photoUri: string;
   onRetake: () => void;
   onAttached: () => void;
 }
 
 /** Shows a new photo, and adds a compressed copy of it to the case's note draft on request. */
-export function PhotoReview({ caseId, photoUri, onRetake, onAttached }: PhotoReviewProps) {
+export function PhotoReview({
+  caseId,
+  caseNumber,
+  photoUri,
+  onRetake,
+  onAttached,
+}: PhotoReviewProps) {
   const { t } = useTranslation();
   const { photoCompressor } = useApp().device;
   const { timeZone } = useStoreCalendar();
-  const { attachFiles } = useNoteDraft(caseId);
+  const { attachFiles } = useNoteDraft(caseId, caseNumber);
   const [refusalMessage, setRefusalMessage] = useState<string>();
 
   const attachPhotoAction = useAction(async () => {

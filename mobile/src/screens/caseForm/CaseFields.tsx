@@ -8,7 +8,7 @@ import { defaultCategory, maxCaseFieldLengths, type CaseFormValues } from '../..
 import { casePriorities, caseTypes, type CaseType } from '../../domain/models';
 import { useCategories } from '../../hooks/useReferenceData';
 import { caseTypeIcons } from '../common/caseAppearance';
-import { FormTextField } from '../common/FormTextField';
+import { FormTextField } from '../forms/FormTextField';
 
 /** The fields that describe a case, in both the creation and the edit form. */
 export function CaseFields({ form }: { form: UseFormReturn<CaseFormValues> }) {

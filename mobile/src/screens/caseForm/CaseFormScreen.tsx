@@ -8,14 +8,18 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function CaseFormScreen({ route }: ScreenProps<'CaseForm'>) {
   const { t } = useTranslation();
-  const { caseId, customerId } = route.params;
+  const { caseId, customerId, draftKey } = route.params;
   return (
     <Screen>
       <StackHeader
         dismissal="close"
         title={t(caseId ? 'caseForm.editTitle' : 'caseForm.createTitle')}
       />
-      {caseId ? <EditCaseForm caseId={caseId} /> : <NewCaseForm initialCustomerId={customerId} />}
+      {caseId ? (
+        <EditCaseForm caseId={caseId} />
+      ) : (
+        <NewCaseForm initialCustomerId={customerId} draftKey={draftKey} />
+      )}
     </Screen>
   );
 }

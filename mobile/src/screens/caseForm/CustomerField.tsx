@@ -13,7 +13,12 @@ import { SectionFallback } from '../common/SectionFallback';
 
 type CaseFormProps = ScreenProps<'CaseForm'>;
 
-export function CustomerField({ form }: { form: UseFormReturn<CaseFormValues> }) {
+interface CustomerFieldProps {
+  form: UseFormReturn<CaseFormValues>;
+  onBeforeSelect?: (customerId: string) => void;
+}
+
+export function CustomerField({ form, onBeforeSelect }: CustomerFieldProps) {
   const navigation = useNavigation<CaseFormProps['navigation']>();
   const routeCustomerId = useRoute<CaseFormProps['route']>().params.customerId;
   const [previousCustomerId, setPreviousCustomerId] = useState<string>();
@@ -23,6 +28,7 @@ export function CustomerField({ form }: { form: UseFormReturn<CaseFormValues> })
   } = useController({ control: form.control, name: 'customer_id' });
 
   function selectCustomer(selectedId: string) {
+    onBeforeSelect?.(selectedId);
     onChange(selectedId);
     if (form.getValues('title') === '') form.setFocus('title');
   }

@@ -14,11 +14,11 @@ import { buildCaseEditSchema } from '../../domain/caseForm';
 import type { CaseDetail } from '../../domain/models';
 import { useCase } from '../../hooks/useCase';
 import { useCaseFormAdapter } from '../../hooks/useFormAdapters';
-import { getErrorCode, getRefusalCode } from '../../services/api/CrmError';
-import { DraftFormLayout } from '../common/DraftFormLayout';
-import { EditConflictNotice } from '../common/EditConflictNotice';
+import { getErrorCode, isUnconfirmedFailure } from '../../services/api/CrmError';
 import { ScreenFallback } from '../common/ScreenFallback';
-import { useEditForm } from '../common/useEditForm';
+import { DraftFormLayout } from '../forms/DraftFormLayout';
+import { EditConflictNotice } from '../forms/EditConflictNotice';
+import { useEditForm } from '../forms/useEditForm';
 
 export function EditCaseForm({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
@@ -55,11 +55,9 @@ function LoadedCaseForm({ latestCase }: { latestCase: CaseDetail }) {
     navigation.goBack();
   }
 
-  // The user's own request may have closed the case. Until it is answered, they can repeat it.
-  const isSaveUnanswered =
-    controller.isSaving ||
-    (controller.saveError !== undefined && !getRefusalCode(controller.saveError));
-  const isReadOnly = !latestCase.can_edit && !isSaveUnanswered;
+  // The user's own request may have closed the case. Until it is confirmed, they can repeat it.
+  const isSaveUnconfirmed = controller.isSaving || isUnconfirmedFailure(controller.saveError);
+  const isReadOnly = !latestCase.can_edit && !isSaveUnconfirmed;
 
   function renderNotice() {
     if (isReadOnly) return <ReadOnlyNotice savedCase={latestCase} onDiscard={discardAndClose} />;

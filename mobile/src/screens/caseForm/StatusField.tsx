@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { isNoteRequired, maxCaseFieldLengths, type CaseFormValues } from '../../domain/caseForm';
 import type { CaseDetail } from '../../domain/models';
 import { statusAppearances } from '../common/caseAppearance';
-import { FormTextField } from '../common/FormTextField';
+import { FormTextField } from '../forms/FormTextField';
 
 interface StatusFieldProps {
   control: Control<CaseFormValues>;

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { applyLiveChange } from '../../../../dev/testing/caseDetailActions';
 import { openNewCaseForm } from '../../../../dev/testing/formSteps';
-import { createTestApp, fillField, pressControl } from '../../../../dev/testing/testApp';
-import { createTestCustomer } from '../../../../dev/testing/testData';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressControl,
+} from '../../../../dev/testing/testApp';
+import { createTestCase, createTestCustomer } from '../../../../dev/testing/testData';
+import type { CustomerContact } from '../../domain/models';
 
 const title = 'Kettle does not heat';
 
@@ -32,6 +39,20 @@ async function launchFormWithLostResponse() {
   await pressControl('Save case');
   restoreResponses();
   return context;
+}
+
+async function launchFormWithChangedCase() {
+  const { app, customer } = await launchFormWithLostResponse();
+  for (const { id, updated_at } of app.backend.database.cases) {
+    const changes = { updated_at, title: 'Kettle sparks', priority: 'high' } as const;
+    await applyLiveChange(() => app.manager.api.updateCase(id, changes));
+  }
+  return { app, customer };
+}
+
+async function selectCustomer({ name, mobile }: CustomerContact) {
+  await fillField('Customer’s mobile number', mobile);
+  await pressControl(`Select ${name}`);
 }
 
 test('leaving says that the draft is kept', async () => {
@@ -100,8 +121,7 @@ test('a draft does not appear under another customer', async () => {
 test('a draft moves to the customer who is selected in it', async () => {
   const { customer, otherCustomer } = await launchFilledForm();
   await pressControl('Change customer');
-  await fillField('Customer’s mobile number', otherCustomer.mobile);
-  await pressControl('Select Imran Sheikh');
+  await selectCustomer(otherCustomer);
   await pressControl('Close');
 
   await openNewCaseForm(customer);
@@ -115,8 +135,8 @@ test('a draft started from a list is restored there with its customer', async ()
   const { app, otherCustomer } = await launchForm();
   await app.restartApp();
   await pressControl('New case');
-  await fillField('Customer’s mobile number', otherCustomer.mobile);
-  await pressControl('Select Imran Sheikh');
+  await selectCustomer(otherCustomer);
+  await fillField('Title', title);
 
   await app.restartApp();
   await pressControl('New case');
@@ -194,4 +214,107 @@ test('a case typed after discarding a sent draft is a separate case', async () =
   await pressControl('Save case');
 
   expect(app.backend.database.cases).toHaveLength(2);
+});
+
+test('a case for another customer after a lost response is a separate case', async () => {
+  const { app, customer, otherCustomer } = await launchFormWithLostResponse();
+  await pressControl('Change customer');
+  await selectCustomer(otherCustomer);
+  await fillField('Title', 'Needs a copy of the bill');
+
+  await pressControl('Save case');
+
+  expect(app.backend.database.cases).toMatchObject([
+    { customer_id: customer.id, title },
+    { customer_id: otherCustomer.id, title: 'Needs a copy of the bill' },
+  ]);
+});
+
+test('continuing as an edit reports a colleague’s change as a conflict', async () => {
+  await launchFormWithChangedCase();
+  await fillField('Description', 'Bought last week.');
+  await pressControl('Save case');
+
+  await pressControl('Save case');
+
+  expect(screen.getByText('This case was changed by someone else — reload.')).toBeVisible();
+});
+
+test('continuing as an edit after a restart saves only the changes since the request', async () => {
+  const { app, customer } = await launchFormWithChangedCase();
+  await fillField('Description', 'Bought last week.');
+  await app.restartApp();
+  await openNewCaseForm(customer);
+  await pressControl('Save case');
+  await pressControl('Save case');
+  await pressControl('Reload');
+
+  await pressControl('Save case');
+
+  expect(app.backend.database.cases).toMatchObject([
+    { title: 'Kettle sparks', priority: 'high', description: 'Bought last week.' },
+  ]);
+});
+
+test('text typed in a reopened form survives the response to the earlier save', async () => {
+  const { app } = await launchFilledForm();
+  const resumeRequests = app.network.pauseRequests('createCase');
+  await pressControl('Save case');
+  await pressControl('Close');
+  await pressControl('New Case');
+  await fillField('Description', 'Wants a refund');
+  await pressControl('Close');
+
+  resumeRequests();
+  await advanceTime();
+
+  await pressControl('New Case');
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Wants a refund');
+});
+
+test('New Case on a profile opened from the form leaves no second form in the stack', async () => {
+  const { app, customer } = await launchFilledForm();
+  await applyLiveChange(() => createTestCase(app.agent.api, { customer_id: customer.id }));
+  await applyLiveChange(() => createTestCase(app.agent.api, { customer_id: customer.id }));
+  await pressControl('View');
+
+  await pressControl('New Case');
+  await pressControl('Save case');
+  await pressControl('Back');
+
+  expect(screen.getByRole('tab', { name: 'Search' })).toBeVisible();
+});
+
+test('a form in which only a customer was selected leaves no draft', async () => {
+  const { app, customer, listDraftKeys } = await launchForm();
+  await app.restartApp();
+  await pressControl('New case');
+  await selectCustomer(customer);
+
+  await pressControl('Close');
+
+  expect(listDraftKeys()).toEqual([]);
+});
+
+test('selecting a customer in an empty form restores their draft with its idempotency key', async () => {
+  const { app, customer } = await launchFormWithLostResponse();
+  await app.restartApp();
+  await pressControl('New case');
+  await selectCustomer(customer);
+
+  await pressControl('Save case');
+
+  expect(screen.getByRole('heading', { name: 'C-000001' })).toBeVisible();
+  expect(app.backend.database.cases).toHaveLength(1);
+});
+
+test('selecting a customer who has a draft keeps the text typed so far', async () => {
+  const { app, customer } = await launchFilledForm();
+  await app.restartApp();
+  await pressControl('New case');
+  await fillField('Title', 'Needs a copy of the bill');
+
+  await selectCustomer(customer);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Needs a copy of the bill');
 });

@@ -21,10 +21,12 @@ export function RequestErrorNotice({ title, error, onRetry }: RequestErrorNotice
 
 interface RefreshErrorNoticeProps {
   query: Pick<UseQueryResult, 'error' | 'isRefetchError' | 'isFetching' | 'refetch'>;
+  /** Replaces `query.refetch`, when the content has several queries. */
+  onRetry?: () => Promise<unknown>;
 }
 
 /** Goes above loaded content, and renders only after a refresh of it failed while online. */
-export function RefreshErrorNotice({ query }: RefreshErrorNoticeProps) {
+export function RefreshErrorNotice({ query, onRetry = query.refetch }: RefreshErrorNoticeProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline || !query.isRefetchError || query.isFetching) return null;
@@ -32,7 +34,7 @@ export function RefreshErrorNotice({ query }: RefreshErrorNoticeProps) {
     <RequestErrorNotice
       title={t('common.refreshFailed')}
       error={query.error}
-      onRetry={() => void query.refetch()}
+      onRetry={() => void onRetry()}
     />
   );
 }

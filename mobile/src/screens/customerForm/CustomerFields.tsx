@@ -2,8 +2,8 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { maxCustomerFieldLengths, type CustomerFormValues } from '../../domain/customerForm';
-import { FormTextField } from '../common/FormTextField';
 import { MobileNumberField } from '../common/MobileNumberField';
+import { FormTextField } from '../forms/FormTextField';
 
 interface CustomerFieldsProps {
   form: UseFormReturn<CustomerFormValues>;

@@ -8,10 +8,10 @@ import type { Customer } from '../../domain/models';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useCustomerFormAdapter } from '../../hooks/useFormAdapters';
 import { getErrorCode } from '../../services/api/CrmError';
-import { DraftFormLayout } from '../common/DraftFormLayout';
-import { EditConflictNotice } from '../common/EditConflictNotice';
 import { ScreenFallback } from '../common/ScreenFallback';
-import { useEditForm } from '../common/useEditForm';
+import { DraftFormLayout } from '../forms/DraftFormLayout';
+import { EditConflictNotice } from '../forms/EditConflictNotice';
+import { useEditForm } from '../forms/useEditForm';
 
 export function EditCustomerForm({ customerId }: { customerId: string }) {
   const { t } = useTranslation();

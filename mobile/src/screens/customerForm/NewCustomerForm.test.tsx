@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { applyLiveChange } from '../../../../dev/testing/caseDetailActions';
 import { getLastFocusedLabel, openNewCustomerForm } from '../../../../dev/testing/formSteps';
 import { createTestApp, fillField, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCustomer } from '../../../../dev/testing/testData';
@@ -17,6 +18,14 @@ async function launchForm() {
 async function launchFilledForm() {
   const app = await launchForm();
   await fillField('Name', 'Asha Rao');
+  return app;
+}
+
+async function launchFormWithLostResponse() {
+  const app = await launchFilledForm();
+  const restoreResponses = app.network.dropResponses('createCustomer');
+  await pressControl('Save customer');
+  restoreResponses();
   return app;
 }
 
@@ -104,10 +113,7 @@ test('changing the mobile number removes the duplicate notice', async () => {
 });
 
 test('a retry after a lost response opens the customer and reports no duplicate', async () => {
-  const app = await launchFilledForm();
-  const restoreResponses = app.network.dropResponses('createCustomer');
-  await pressControl('Save customer');
-  restoreResponses();
+  await launchFormWithLostResponse();
 
   await pressControl('Retry');
 
@@ -115,16 +121,40 @@ test('a retry after a lost response opens the customer and reports no duplicate'
 });
 
 test('text typed after a lost response continues as an edit of the saved customer', async () => {
-  const app = await launchFilledForm();
-  const restoreResponses = app.network.dropResponses('createCustomer');
-  await pressControl('Save customer');
-  restoreResponses();
+  await launchFormWithLostResponse();
   await fillField('City', 'Mysuru');
 
   await pressControl('Save customer');
 
   expect(screen.getByRole('heading', { name: 'Edit customer' })).toBeVisible();
   expect(screen.getByLabelText('City')).toHaveDisplayValue('Mysuru');
+});
+
+test('continuing as an edit keeps a colleague’s change', async () => {
+  const app = await launchFormWithLostResponse();
+  for (const { id, updated_at } of app.backend.database.customers) {
+    await applyLiveChange(() =>
+      app.manager.api.updateCustomer(id, { updated_at, loyalty_id: 'L42' }),
+    );
+  }
+  await fillField('City', 'Mysuru');
+
+  await pressControl('Save customer');
+
+  expect(screen.getByLabelText('Loyalty ID')).toHaveDisplayValue('L42');
+});
+
+test('another mobile number after a lost response is a separate customer', async () => {
+  const app = await launchFormWithLostResponse();
+  await fillField('Name', 'Imran Sheikh');
+  await fillField('Mobile number', '9876543211');
+
+  await pressControl('Save customer');
+
+  expect(app.backend.database.customers).toMatchObject([
+    { name: 'Asha Rao', mobile },
+    { name: 'Imran Sheikh', mobile: '9876543211' },
+  ]);
 });
 
 test('a draft survives a restart', async () => {

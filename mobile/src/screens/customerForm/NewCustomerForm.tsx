@@ -7,17 +7,19 @@ import { DuplicateNotice, getDuplicateCustomerId } from './DuplicateNotice';
 import { buildNewCustomerValues, customerFormSchema } from '../../domain/customerForm';
 import { normalizeMobileNumber } from '../../domain/mobileNumber';
 import { useCustomerFormAdapter } from '../../hooks/useFormAdapters';
-import { DraftFormLayout } from '../common/DraftFormLayout';
-import { useCreationForm } from '../common/useCreationForm';
-import { useFormExit } from '../common/useFormExit';
+import { buildCreationScope } from '../../state/formDrafts';
+import { DraftFormLayout } from '../forms/DraftFormLayout';
+import { useCreationForm } from '../forms/useCreationForm';
+import { useFormExit } from '../forms/useFormExit';
 
 interface NewCustomerFormProps {
   mobile: string;
   /** The route of the Case Form that receives the customer. */
   caseFormKey?: string;
+  draftKey?: string;
 }
 
-export function NewCustomerForm({ mobile, caseFormKey }: NewCustomerFormProps) {
+export function NewCustomerForm({ mobile, caseFormKey, draftKey }: NewCustomerFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { closeForm, replaceForm } = useFormExit();
@@ -35,7 +37,9 @@ export function NewCustomerForm({ mobile, caseFormKey }: NewCustomerFormProps) {
     adapter: useCustomerFormAdapter(),
     resolver: zodResolver(customerFormSchema),
     baseValues: buildNewCustomerValues(mobile),
-    listScopes: (values) => [`new/${normalizeMobileNumber(values.mobile) ?? mobile}`],
+    identityField: 'mobile',
+    draftKey,
+    listScopes: (values) => [buildCreationScope(normalizeMobileNumber(values.mobile) ?? mobile)],
     successMessage: t('customers.form.created'),
     onCreated(customerId) {
       // A user who left during the request may have selected another customer since.

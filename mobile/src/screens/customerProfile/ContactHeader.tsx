@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenNewCaseForm } from './useOpenNewCaseForm';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -18,7 +18,7 @@ const maxTitleNameLength = 28;
 
 export function ContactHeader({ contact }: { contact: CustomerContact }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openNewCaseForm = useOpenNewCaseForm();
   const { canPlaceCalls } = useApp();
   const isOnline = useIsOnline();
   const callCustomer = useCustomerCall();
@@ -51,7 +51,7 @@ export function ContactHeader({ contact }: { contact: CustomerContact }) {
           icon="add"
           label={t('customers.newCase')}
           disabled={!isOnline}
-          onPress={() => navigation.navigate('CaseForm', { customerId: contact.id })}
+          onPress={() => openNewCaseForm(contact.id)}
         />
       </ButtonRow>
     </>

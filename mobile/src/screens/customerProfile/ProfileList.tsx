@@ -12,13 +12,12 @@ import { buildOpenRows, buildPastRows, getRowKey, type ProfileRow } from './prof
 import { SummaryBand } from './SummaryBand';
 import type { Customer, CustomerContact } from '../../domain/models';
 import { useCustomerHistory, useCustomerOpenCases } from '../../hooks/useCustomer';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { space } from '../../theme';
 import { CaseRow } from '../common/CaseRow';
 import { PagingFooter } from '../common/PagingFooter';
-import { RequestErrorNotice } from '../common/RequestErrorNotice';
+import { RefreshErrorNotice } from '../common/RequestErrorNotice';
 import { SectionFallback } from '../common/SectionFallback';
-import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { useRefreshControl } from '../common/useRefreshControl';
 
 interface ProfileListProps {
@@ -37,8 +36,7 @@ export function ProfileList({ contact, customerQuery }: ProfileListProps) {
   const queries = [customerQuery, openQuery, historyQuery];
   const refetchProfile = () => Promise.all(queries.map((query) => query.refetch()));
   const refreshControl = useRefreshControl(refetchProfile);
-  const isOnline = useIsOnline();
-  const refreshError = queries.find((query) => query.isRefetchError && !query.isFetching)?.error;
+  const failedQuery = queries.find((query) => query.isRefetchError && !query.isFetching);
 
   // Past cases follow the last page of open cases, so only the end of the list ever grows.
   const pagedQuery = openQuery.hasNextPage ? openQuery : historyQuery;
@@ -79,13 +77,7 @@ export function ProfileList({ contact, customerQuery }: ProfileListProps) {
 
   const header = (
     <View style={styles.header}>
-      {isOnline && refreshError && (
-        <RequestErrorNotice
-          title={t('common.refreshFailed')}
-          error={refreshError}
-          onRetry={() => void refetchProfile()}
-        />
-      )}
+      {failedQuery && <RefreshErrorNotice query={failedQuery} onRetry={refetchProfile} />}
       <ContactHeader contact={contact} />
       <SummaryBand
         openCount={history?.openCount}

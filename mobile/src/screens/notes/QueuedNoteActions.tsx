@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useItemSharing } from './sheets/useItemSharing';
+import { ShareChip } from './ShareChip';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { formatFileName } from '../../domain/fileFormat';
@@ -40,7 +40,6 @@ interface QueuedNoteActionsProps {
 export function QueuedNoteActions({ queuedNote, visibility }: QueuedNoteActionsProps) {
   const { idempotencyKey, noteId } = queuedNote;
   const { t } = useTranslation();
-  const shareItem = useItemSharing();
   const { uploadQueue } = useSession();
   const openSheet = useOpenNoteSheet();
   const isSending = useTaskStatus(idempotencyKey)?.state === 'running';
@@ -48,7 +47,6 @@ export function QueuedNoteActions({ queuedNote, visibility }: QueuedNoteActionsP
   const hasUnsentContent = noteId === undefined || selectUnsentFiles(queuedNote).length > 0;
   if (!hasUnsentContent || (visibility === 'afterFailure' && failures.length === 0)) return null;
 
-  const [firstShareItem, ...otherShareItems] = listShareItems(queuedNote);
   return (
     <>
       {failures.map((failure, index) => (
@@ -62,16 +60,7 @@ export function QueuedNoteActions({ queuedNote, visibility }: QueuedNoteActionsP
             onPress={() => void uploadQueue.retryNote(idempotencyKey).catch(reportStorageFailure)}
           />
         )}
-        {firstShareItem && (
-          <Chip
-            label={t('uploads.share')}
-            onPress={() =>
-              otherShareItems.length === 0
-                ? shareItem(firstShareItem)
-                : openSheet({ type: 'share', queuedNote })
-            }
-          />
-        )}
+        <ShareChip items={listShareItems(queuedNote)} />
         <Chip
           label={t('uploads.discard.action')}
           disabled={isSending}

@@ -13,7 +13,7 @@ export function useNoteComposer(caseId: string, caseNumber: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device } = useApp();
-  const draft = useNoteDraft(caseId);
+  const draft = useNoteDraft(caseId, caseNumber);
   const [actionErrors, setActionErrors] = useState<string[]>([]);
 
   function trackWrite(write: Promise<void>) {
@@ -29,7 +29,7 @@ export function useNoteComposer(caseId: string, caseNumber: string) {
 
   function openCamera() {
     Keyboard.dismiss();
-    navigation.navigate('PhotoCapture', { caseId });
+    navigation.navigate('PhotoCapture', { caseId, caseNumber });
   }
 
   function openFilePicker() {
@@ -56,6 +56,6 @@ export function useNoteComposer(caseId: string, caseNumber: string) {
     removeFile: (relativePath: string) => trackWrite(draft.removeFile(relativePath)),
     takePhoto: () => requestAttachment(openCamera),
     chooseFiles: () => requestAttachment(openFilePicker),
-    sendNote: () => trackWrite(draft.sendDraft(caseNumber)),
+    sendNote: () => trackWrite(draft.sendDraft()),
   };
 }

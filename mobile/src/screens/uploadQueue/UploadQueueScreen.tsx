@@ -2,10 +2,12 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DraftSection } from './DraftSection';
 import { QueuedNoteCard } from './QueuedNoteCard';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useDrafts } from '../../hooks/useDrafts';
 import { useQueuedNotes } from '../../hooks/useQueuedNotes';
 import type { QueuedNote } from '../../services/uploads/queuedNote';
 import { space } from '../../theme';
@@ -19,12 +21,13 @@ export function UploadQueueScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const queuedNotes = useQueuedNotes();
+  const drafts = useDrafts();
   return (
     <Screen>
       <StackHeader title={t('uploads.title')} />
       <OfflineBanner message={t('uploads.offline')} />
       <NoteSheetProvider>
-        {queuedNotes.length === 0 ? (
+        {queuedNotes.length === 0 && drafts.length === 0 ? (
           <EmptyState
             icon="cloud-done"
             tone="secondary"
@@ -36,6 +39,7 @@ export function UploadQueueScreen() {
             data={queuedNotes}
             renderItem={renderNote}
             keyExtractor={getNoteKey}
+            ListFooterComponent={<DraftSection drafts={drafts} />}
             contentContainerStyle={{
               paddingHorizontal: space.lg,
               paddingTop: space.md,

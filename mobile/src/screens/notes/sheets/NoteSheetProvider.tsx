@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
+import { DiscardDraftSheet } from './DiscardDraftSheet';
 import { DiscardSheet } from './DiscardSheet';
 import { NoteSheetContext, type NoteSheetRequest } from './noteSheetContext';
 import { ShareSheet } from './ShareSheet';
@@ -17,9 +18,12 @@ export function NoteSheetProvider({ children }: { children: ReactNode }) {
   return (
     <NoteSheetContext value={openSheet}>
       {children}
-      {request?.type === 'share' && <ShareSheet {...sheetProps} queuedNote={request.queuedNote} />}
+      {request?.type === 'share' && <ShareSheet {...sheetProps} items={request.items} />}
       {request?.type === 'discard' && (
         <DiscardSheet {...sheetProps} queuedNote={request.queuedNote} />
+      )}
+      {request?.type === 'discardDraft' && (
+        <DiscardDraftSheet {...sheetProps} draft={request.draft} draftName={request.draftName} />
       )}
       {request?.type === 'unavailableFile' && (
         <UnavailableFileSheet {...sheetProps} note={request.note} attachment={request.attachment} />

@@ -3,18 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NoteSheetProps } from './noteSheetContext';
-import { listShareItems, type ShareItem } from './unsentContent';
+import type { ShareItem } from './unsentContent';
 import { useItemSharing } from './useItemSharing';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
 import { formatFileName } from '../../../domain/fileFormat';
-import type { QueuedNote } from '../../../services/uploads/queuedNote';
 import { getFileIcon } from '../files/noteFile';
 
-export function ShareSheet({
-  queuedNote,
-  ...sheetProps
-}: NoteSheetProps & { queuedNote: QueuedNote }) {
+export function ShareSheet({ items, ...sheetProps }: NoteSheetProps & { items: ShareItem[] }) {
   const { t } = useTranslation();
   const shareItem = useItemSharing();
   const selectedItem = useRef<ShareItem>(undefined);
@@ -32,7 +28,7 @@ export function ShareSheet({
   return (
     <BottomSheet {...sheetProps} title={t('uploads.shareTitle')} onHidden={shareSelectedItem}>
       <View>
-        {listShareItems(queuedNote).map((item, index) => (
+        {items.map((item, index) => (
           <MenuRow
             key={index}
             icon={'text' in item ? 'notes' : getFileIcon(item.file.mime)}

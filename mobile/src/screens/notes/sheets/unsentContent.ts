@@ -1,7 +1,8 @@
+import type { StoredFile } from '../../../domain/localFile';
 import type { QueuedFile, QueuedNote } from '../../../services/uploads/queuedNote';
 
 /** The system's share sheet takes one of these at a time. */
-export type ShareItem = { text: string } | { file: QueuedFile };
+export type ShareItem = { text: string } | { file: StoredFile };
 
 /** Returns the files that Share and Discard apply to: the refused ones, or else all unsent ones. */
 export function selectUnsentFiles({ files }: QueuedNote): QueuedFile[] {

@@ -47,6 +47,7 @@ export function useEditForm<Resource extends VersionedResource, Values extends F
     resolver: buildResolver(base),
     baseValues,
     updatedAt: base.updated_at,
+    caseNumber: adapter.getCaseNumber?.(resource),
     restoredDraft,
     listScopes: () => [resource.id],
   });

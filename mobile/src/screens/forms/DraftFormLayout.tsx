@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from './OfflineBanner';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/FormLayout';
 import { Notice } from '../../components/Notice';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { space } from '../../theme';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { RequestErrorNotice } from '../common/RequestErrorNotice';
 
 interface DraftFormLayoutProps {
   /** The result of `useCreationForm` or `useEditForm`. */

@@ -1,9 +1,9 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useTextFieldProps } from './useTextFieldProps';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { countCodePoints, normalizeText } from '../../domain/text';
+import { useTextFieldProps } from '../common/useTextFieldProps';
 
 interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorNotice } from './RequestErrorNotice';
 import { Notice } from '../../components/Notice';
+import { RequestErrorNotice } from '../common/RequestErrorNotice';
 
 interface EditConflictNoticeProps {
   title: string;

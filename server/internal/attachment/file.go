@@ -8,6 +8,7 @@ import (
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/h2non/filetype"
 
@@ -15,6 +16,9 @@ import (
 	"tillside/internal/filestore"
 	"tillside/internal/validation"
 )
+
+// thumbnailWaitTimeout leaves time to decode and sync before the app's timeout of 15 seconds.
+const thumbnailWaitTimeout = 9 * time.Second
 
 // ErrStorage wraps a failure of the attachment directory, such as a full disk or a lost mount.
 var ErrStorage = errors.New("attachment storage failed")
@@ -68,7 +72,7 @@ func (s *Service) commitFile(ctx context.Context, staged *filestore.StagedFile) 
 	if err != nil {
 		return storedFile{}, fmt.Errorf("detect file type: %w", err)
 	}
-	ctx, cancel := context.WithTimeout(ctx, stepTimeout)
+	ctx, cancel := context.WithTimeout(ctx, thumbnailWaitTimeout)
 	defer cancel()
 	thumbnail, err := s.thumbnails.Generate(ctx, staged.NewReader())
 	if err != nil {

@@ -54,7 +54,8 @@ func NewGenerator() *Generator {
 }
 
 // Generate returns the thumbnail of source, waiting for its share of the memory budget. It returns
-// no bytes and no error if source is not a decodable image or exceeds the pixel or memory limits.
+// no bytes and no error if source is not a decodable image, exceeds the pixel or memory limits, or
+// is still waiting when ctx ends.
 func (g *Generator) Generate(ctx context.Context, source *io.SectionReader) ([]byte, error) {
 	newReader := func() io.ReadSeeker { return io.NewSectionReader(source, 0, source.Size()) }
 
@@ -67,8 +68,8 @@ func (g *Generator) Generate(ctx context.Context, source *io.SectionReader) ([]b
 		return nil, nil
 	}
 	reservedBytes := max(decodedBytes, decodeBudgetBytes/maxConcurrentDecodes)
-	if err := g.decodeBudget.Acquire(ctx, reservedBytes); err != nil {
-		return nil, fmt.Errorf("wait for the decode budget: %w", err)
+	if hasBudget := g.decodeBudget.Acquire(ctx, reservedBytes) == nil; !hasBudget {
+		return nil, nil
 	}
 	defer g.decodeBudget.Release(reservedBytes)
 

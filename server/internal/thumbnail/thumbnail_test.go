@@ -160,13 +160,14 @@ func TestGenerateReturnsNoThumbnail(t *testing.T) {
 	}
 }
 
-func TestGenerateStopsWaitingForTheBudgetWhenCanceled(t *testing.T) {
+func TestGenerateSkipsTheThumbnailWhenItsWaitIsCanceled(t *testing.T) {
 	generator := NewGenerator()
 	require.NoError(t, generator.decodeBudget.Acquire(t.Context(), decodeBudgetBytes))
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	_, err := generator.Generate(ctx, newSource(encodeTestJPEG(t, 64, 32)))
+	thumbnail, err := generator.Generate(ctx, newSource(encodeTestJPEG(t, 64, 32)))
 
-	assert.ErrorIs(t, err, context.Canceled)
+	require.NoError(t, err)
+	assert.Empty(t, thumbnail)
 }

@@ -1,11 +1,13 @@
+-- Bytewise collations and patterns without repetition counts keep a large import fast.
 CREATE TABLE products (
     id   uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    sku  text NOT NULL UNIQUE CONSTRAINT products_sku_upper_case_check CHECK (sku ~ '^[A-Z0-9]{1,20}$'),
-    ean  text CHECK (ean ~ '^([0-9]{8}|[0-9]{12,14})$'),
+    sku  text COLLATE "C" NOT NULL UNIQUE
+        CONSTRAINT products_sku_upper_case_check CHECK (sku ~ '^[A-Z0-9]+$' AND length(sku) <= 20),
+    ean  text CHECK (ean ~ '^[0-9]+$' AND length(ean) IN (8, 12, 13, 14)),
     name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 200),
     mrp  numeric(12, 2) NOT NULL CHECK (mrp >= 0 AND mrp <> 'NaN'),
     -- Barcodes are compared zero-padded, so that a UPC-A equals its EAN-13 form.
-    gtin text GENERATED ALWAYS AS (lpad(ean, 14, '0')) STORED,
+    gtin text COLLATE "C" GENERATED ALWAYS AS (lpad(ean, 14, '0')) STORED,
     -- Deferrable, so that one statement can move a barcode from one product to another.
     CONSTRAINT products_gtin_key UNIQUE (gtin) DEFERRABLE
 );

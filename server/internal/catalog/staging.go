@@ -17,8 +17,8 @@ const (
 		LOCK TABLE products IN SHARE ROW EXCLUSIVE MODE;
 		SET LOCAL work_mem = '64MB';
 		CREATE TEMPORARY TABLE staged (
-			line_number integer, sku text, ean text, name text, mrp numeric,
-			gtin text GENERATED ALWAYS AS (lpad(ean, 14, '0')) STORED
+			line_number integer, sku text COLLATE "C", ean text, name text, mrp numeric,
+			gtin text COLLATE "C" GENERATED ALWAYS AS (lpad(ean, 14, '0')) STORED
 		) ON COMMIT DROP`
 
 	// removeRepeatedSKUsQuery keeps the first row of each SKU and reports the repeats that differ from it.

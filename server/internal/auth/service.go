@@ -3,16 +3,21 @@ package auth
 
 import (
 	"context"
+	"crypto/sha256"
+	"fmt"
 	"runtime"
 	"time"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"golang.org/x/sync/semaphore"
 
 	"tillside/internal/apperror"
 	"tillside/internal/database"
 	"tillside/internal/database/sqlc"
 )
+
+const maxVerifiedTokenCount = 20_000
 
 var (
 	errInvalidCredentials = apperror.New(apperror.InvalidCredentials, "email or password is incorrect")
@@ -42,6 +47,8 @@ type Service struct {
 	db        *database.DB
 	jwtSecret []byte
 	now       func() time.Time
+	// verifiedClaims is keyed by an access token's hash. It holds nothing from the database.
+	verifiedClaims *lru.Cache[[sha256.Size]byte, *accessClaims]
 	// bcryptSlots leaves a processor free for other requests when many people sign in at once.
 	bcryptSlots *semaphore.Weighted
 	// dummyHash is compared for an unknown email, which then takes as long as a wrong password.
@@ -54,14 +61,19 @@ func NewService(db *database.DB, jwtSecret []byte, now func() time.Time) (*Servi
 	if err != nil {
 		return nil, err
 	}
+	verifiedClaims, err := lru.New[[sha256.Size]byte, *accessClaims](maxVerifiedTokenCount)
+	if err != nil {
+		return nil, fmt.Errorf("create token cache: %w", err)
+	}
 	// An attempt counts as failed while it holds a slot, so the slots stay below the login limit.
 	slotCount := min(max(1, runtime.GOMAXPROCS(0)-1), maxFailuresPerClient/2)
 	return &Service{
-		db:          db,
-		jwtSecret:   jwtSecret,
-		now:         now,
-		bcryptSlots: semaphore.NewWeighted(int64(slotCount)),
-		dummyHash:   dummyHash,
+		db:             db,
+		jwtSecret:      jwtSecret,
+		now:            now,
+		verifiedClaims: verifiedClaims,
+		bcryptSlots:    semaphore.NewWeighted(int64(slotCount)),
+		dummyHash:      dummyHash,
 	}, nil
 }
 

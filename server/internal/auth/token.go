@@ -43,15 +43,27 @@ func (s *Service) issueTokens(sessionID uuid.UUID, refreshToken string) (Tokens,
 	return Tokens{AccessToken: accessToken, RefreshToken: refreshToken, ExpiresIn: accessTokenLifetime}, nil
 }
 
+// parseAccessToken verifies a token's signature at its first use, and its expiry at every use.
 func (s *Service) parseAccessToken(accessToken string) (sessionID uuid.UUID, err error) {
+	tokenHash := sha256.Sum256([]byte(accessToken))
+	claims, isVerified := s.verifiedClaims.Get(tokenHash)
+	if !isVerified {
+		if claims, err = s.verifySignature(accessToken); err != nil {
+			return uuid.Nil, err
+		}
+		s.verifiedClaims.Add(tokenHash, claims)
+	}
+	return claims.SessionID, jwt.NewValidator(jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.now)).Validate(claims)
+}
+
+func (s *Service) verifySignature(accessToken string) (*accessClaims, error) {
 	var claims accessClaims
-	_, err = jwt.ParseWithClaims(accessToken, &claims,
+	_, err := jwt.ParseWithClaims(accessToken, &claims,
 		func(*jwt.Token) (any, error) { return s.jwtSecret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
-		jwt.WithExpirationRequired(),
-		jwt.WithTimeFunc(s.now),
+		jwt.WithoutClaimsValidation(),
 	)
-	return claims.SessionID, err
+	return &claims, err
 }
 
 func hashText(text string) []byte {

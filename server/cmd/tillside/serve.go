@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -24,6 +25,10 @@ const (
 	acquireTimeout   = 5 * time.Second
 
 	webSocketShutdownTimeout = 5 * time.Second
+
+	// The live heap is so small that the collector would run every few dozen requests. A ballast that
+	// is never written takes no memory itself, and unlike GOGC it does not multiply a large heap.
+	heapBallastBytes = 24 << 20
 )
 
 func newServeCommand(environment config.Environment) *cobra.Command {
@@ -44,6 +49,9 @@ func runServer(ctx context.Context, environment config.Environment, logger *slog
 	if err != nil {
 		return err
 	}
+	ballast := make([]byte, heapBallastBytes)
+	defer runtime.KeepAlive(ballast)
+
 	db, err := openMigratedDatabase(ctx, settings.Database, database.Options{
 		MaxConnections:   settings.DatabaseMaxConnections,
 		StatementTimeout: statementTimeout,

@@ -1,5 +1,5 @@
 CREATE TABLE customers (
-    id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id         uuid DEFAULT gen_random_uuid(),
     mobile     text COLLATE "C" NOT NULL UNIQUE CHECK (mobile ~ '^[6-9][0-9]{9}$'),
     name       text NOT NULL CHECK (char_length(name) BETWEEN 2 AND 80),
     email      text CHECK (char_length(email) BETWEEN 3 AND 254),
@@ -7,7 +7,9 @@ CREATE TABLE customers (
     loyalty_id text CHECK (char_length(loyalty_id) BETWEEN 1 AND 40),
     created_by uuid NOT NULL REFERENCES staff_profiles,
     created_at timestamptz NOT NULL DEFAULT now(),
-    updated_at timestamptz NOT NULL DEFAULT now()
+    updated_at timestamptz NOT NULL DEFAULT now(),
+    -- A case list reads the included columns from the index alone.
+    PRIMARY KEY (id) INCLUDE (name, mobile)
 );
 
 -- updated_at is the row's version, so it must increase even if the clock does not.

@@ -122,16 +122,20 @@ func (db *DB) ListCases(
 	if err != nil {
 		return pagination.Page[CaseSummary]{}, err
 	}
-	summaries, err := pgx.AppendRows(make([]CaseSummary, 0, pagination.FetchSize), rows, scanCaseSummary)
+	summaries, err := collectCaseSummaries(rows)
 	return pagination.NewPage(summaries, func(last CaseSummary) pagination.Cursor {
 		return pagination.Cursor{CreatedAt: last.CreatedAt, ID: last.ID}
 	}), err
 }
 
-func scanCaseSummary(row pgx.CollectableRow) (CaseSummary, error) {
+func collectCaseSummaries(rows pgx.Rows) ([]CaseSummary, error) {
+	summaries := make([]CaseSummary, 0, pagination.FetchSize)
 	var summary CaseSummary
-	err := row.Scan(summary.listScanTargets()...)
-	return summary, err
+	_, err := pgx.ForEachRow(rows, summary.listScanTargets(), func() error {
+		summaries = append(summaries, summary)
+		return nil
+	})
+	return summaries, err
 }
 
 // CaseCounts holds the number of cases in each open status.

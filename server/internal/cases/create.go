@@ -68,22 +68,18 @@ func (s *Service) Create(ctx context.Context, actor auth.Actor, input NewCase, i
 	if err := validator.Err(); err != nil {
 		return Detail{}, err
 	}
-	id, err := idempotency.Run(ctx, s.db, request,
-		func(record idempotency.Record) (uuid.UUID, error) { return s.insertCase(ctx, actor, values, record) },
-		getResourceID,
+	return idempotency.Run(ctx, s.db, request,
+		func(record idempotency.Record) (Detail, error) { return s.insertCase(ctx, actor, values, record) },
+		func(first idempotency.Result) (Detail, error) { return s.Get(ctx, actor, first.ResourceID) },
 	)
-	if err != nil {
-		return Detail{}, err
-	}
-	return s.Get(ctx, actor, id)
 }
 
 func (s *Service) insertCase(
 	ctx context.Context, actor auth.Actor, values sqlc.Case, record idempotency.Record,
-) (uuid.UUID, error) {
+) (Detail, error) {
 	id, err := uuid.NewV7()
 	if err != nil {
-		return uuid.Nil, fmt.Errorf("generate case id: %w", err)
+		return Detail{}, fmt.Errorf("generate case id: %w", err)
 	}
 	err = s.db.CreateCase(ctx, sqlc.CreateCaseParams{
 		ID:             id,
@@ -100,14 +96,15 @@ func (s *Service) insertCase(
 		RequestHash:    record.RequestHash,
 	})
 	if err != nil {
-		return uuid.Nil, replaceCustomerViolation(err)
+		return Detail{}, replaceCustomerViolation(err)
 	}
 	s.events.Publish(event.NewCaseCreated(actor.StoreID, id))
-	return id, nil
-}
-
-func getResourceID(first idempotency.Result) (uuid.UUID, error) {
-	return first.ResourceID, nil
+	// A new case has no products or notes.
+	stored, err := s.db.GetCaseHeader(ctx, actor.StoreID, id)
+	if err != nil {
+		return Detail{}, fmt.Errorf("read new case: %w", err)
+	}
+	return buildDetail(actor, stored), nil
 }
 
 func replaceCustomerViolation(err error) error {

@@ -44,13 +44,17 @@ func (s *Service) Get(ctx context.Context, actor auth.Actor, id uuid.UUID) (Deta
 	if err != nil {
 		return Detail{}, database.ReplaceNoRows(err, ErrNotFound)
 	}
+	return buildDetail(actor, stored), nil
+}
+
+func buildDetail(actor auth.Actor, stored database.CaseDetail) Detail {
 	detail := Detail{CaseDetail: stored}
 	if checkEditable(actor, stored.Status, stored.AssigneeID, stored.CreatedBy) == nil {
 		detail.CanEdit = true
 		detail.CanReassign = actor.IsManager()
 		detail.AllowedStatuses = nextStatuses[stored.Status]
 	}
-	return detail, nil
+	return detail
 }
 
 // GetByNumber returns the case that a typed case number names.

@@ -64,7 +64,7 @@ func (s *Service) ChangeStatus(
 		func(record idempotency.Record) (uuid.UUID, error) {
 			return id, s.saveTransition(ctx, actor, id, target, record)
 		},
-		getResourceID,
+		func(first idempotency.Result) (uuid.UUID, error) { return first.ResourceID, nil },
 	)
 	if err != nil {
 		return Detail{}, err

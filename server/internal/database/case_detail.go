@@ -54,6 +54,13 @@ func (db *DB) GetCaseDetail(ctx context.Context, storeID, caseID uuid.UUID) (Cas
 	return detail, nil
 }
 
+// GetCaseHeader is GetCaseDetail without the products and notes.
+func (db *DB) GetCaseHeader(ctx context.Context, storeID, caseID uuid.UUID) (CaseDetail, error) {
+	var detail CaseDetail
+	err := detail.scanHeader(db.Pool.QueryRow(ctx, caseHeaderQuery, caseID, storeID))
+	return detail, err
+}
+
 func (d *CaseDetail) scanHeader(row pgx.Row) error {
 	customer := &d.Customer
 	err := row.Scan(append(d.listScanTargets(),

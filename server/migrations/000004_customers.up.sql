@@ -1,6 +1,6 @@
 CREATE TABLE customers (
     id         uuid DEFAULT gen_random_uuid(),
-    mobile     text COLLATE "C" NOT NULL UNIQUE CHECK (mobile ~ '^[6-9][0-9]{9}$'),
+    mobile     text NOT NULL UNIQUE CHECK (mobile ~ '^[6-9][0-9]{9}$'),
     name       text NOT NULL CHECK (char_length(name) BETWEEN 2 AND 80),
     email      text CHECK (char_length(email) BETWEEN 3 AND 254),
     city       text CHECK (char_length(city) BETWEEN 1 AND 80),

@@ -6,7 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"net/http"
+	"net/http" //nolint:depguard // DetectContentType involves no HTTP type.
 	"strings"
 	"time"
 

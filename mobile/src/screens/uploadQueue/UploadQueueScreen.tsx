@@ -8,9 +8,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useDrafts } from '../../hooks/useDrafts';
+import { useProductAdditions } from '../../hooks/useProductAdditions';
 import { useQueuedNotes } from '../../hooks/useQueuedNotes';
 import type { QueuedNote } from '../../services/uploads/queuedNote';
 import { space } from '../../theme';
+import { QueuedProductCard } from '../caseDetail/products/QueuedProductCard';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { NoteSheetProvider } from '../notes/sheets/NoteSheetProvider';
 
@@ -21,13 +23,15 @@ export function UploadQueueScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const queuedNotes = useQueuedNotes();
+  const productAdditions = useProductAdditions();
   const drafts = useDrafts();
+  const itemCount = queuedNotes.length + productAdditions.length + drafts.length;
   return (
     <Screen>
       <StackHeader title={t('uploads.title')} />
       <OfflineBanner message={t('uploads.offline')} />
       <NoteSheetProvider>
-        {queuedNotes.length === 0 && drafts.length === 0 ? (
+        {itemCount === 0 ? (
           <EmptyState
             icon="cloud-done"
             tone="secondary"
@@ -39,7 +43,14 @@ export function UploadQueueScreen() {
             data={queuedNotes}
             renderItem={renderNote}
             keyExtractor={getNoteKey}
-            ListFooterComponent={<DraftSection drafts={drafts} />}
+            ListFooterComponent={
+              <>
+                {productAdditions.map((addition) => (
+                  <QueuedProductCard key={addition.idempotencyKey} addition={addition} />
+                ))}
+                <DraftSection drafts={drafts} />
+              </>
+            }
             contentContainerStyle={{
               paddingHorizontal: space.lg,
               paddingTop: space.md,

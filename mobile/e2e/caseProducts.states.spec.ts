@@ -51,8 +51,13 @@ test('scanning, changing and removing', async ({ page, phone, checkScreenState }
   await expect(getButton(page, 'Retry')).toBeVisible();
   await checkScreenState('case-products/add-failed');
 
+  // Reconnecting ends the backoff. A click on Retry would race with the automatic retry.
+  await phone.setOnline(false);
+  await expect(page.getByText('It will be added when you reconnect.')).toBeVisible();
+  await checkScreenState('case-products/add-offline');
+
   restoreRequests();
-  await getButton(page, 'Retry').click();
+  await phone.setOnline(true);
   await expect(page.getByText('Add as unknown product?')).toBeInViewport();
   await checkScreenState('case-products/scan-unknown');
 
@@ -65,4 +70,17 @@ test('scanning, changing and removing', async ({ page, phone, checkScreenState }
   await getButton(page, /^Remove Unknown product/).click();
   await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 1 });
   await checkScreenState('case-products/remove-confirmation');
+});
+
+test('an unsaved scan in Waiting to send', async ({ page, phone, checkScreenState }) => {
+  await getButton(page, 'Scan').click();
+  await phone.scanBarcode('4006381333931');
+  await expect(getButton(page, 'Add anyway')).toBeVisible();
+
+  await phone.restartApp();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, /Waiting to send/).click();
+
+  await expect(getButton(page, 'Add anyway')).toBeVisible();
+  await checkScreenState('case-products/waiting-to-send');
 });

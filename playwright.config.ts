@@ -31,6 +31,7 @@ export default defineConfig<TestOptions>({
   },
   projects: [
     { name: 'e2e' },
+    { name: 'timings', testMatch: '*.bench.ts' },
     {
       name: 'screenshots',
       testMatch: '*.states.spec.ts',

@@ -1,27 +1,15 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, RefreshControl } from 'react-native';
 
-import { advanceTime, fillField, pressControl } from './testApp';
-
-/** The sizes that the Jest set-up reports to FlashList. */
-const rowHeight = 120;
-const viewportSize = { width: 390, height: 844 };
+import { advanceTime, fillField, pressControl, scrollList } from './testApp';
 
 /** Counts the mounted rows, which are at most a screenful and a few more. */
 export function countCaseRows(): number {
   return screen.queryAllByText(/^C-\d+$/).length;
 }
 
-export async function scrollToRow(rowIndex: number): Promise<void> {
-  const y = rowIndex * rowHeight;
-  fireEvent.scroll(screen.getByLabelText('Open cases'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y },
-      contentSize: { ...viewportSize, height: y + viewportSize.height },
-      layoutMeasurement: viewportSize,
-    },
-  });
-  await advanceTime();
+export function scrollToRow(rowIndex: number): Promise<void> {
+  return scrollList(screen.getByLabelText('Open cases'), rowIndex);
 }
 
 export async function pullToRefresh(): Promise<void> {

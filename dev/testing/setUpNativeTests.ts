@@ -28,12 +28,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 
 // The `jestSetup` of FlashList 2.0.2 replaces the list with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  const { listLayout } = jest.requireActual<typeof import('./listLayout')>('./listLayout');
+  const measureViewport = () => ({ x: 0, y: 0, ...listLayout.viewport });
   return {
     ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     measureParentSize: measureViewport,
     measureFirstChildLayout: measureViewport,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 120 }),
+    measureItemLayout: () => ({ ...measureViewport(), height: listLayout.rowHeight }),
   };
 });
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { listLayout } from './listLayout';
 import { App } from '../../mobile/src/App';
 import type { Role } from '../../mobile/src/domain/models';
 import { createFakeDevice } from '../fakes/fakeDevice';
@@ -26,6 +27,19 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function scrollList(list: typeof screen.root, rowIndex: number): Promise<void> {
+  const { viewport, rowHeight } = listLayout;
+  const y = rowIndex * rowHeight;
+  fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { ...viewport, height: y + viewport.height },
+      layoutMeasurement: viewport,
+    },
+  });
   await advanceTime();
 }
 

@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { buildLocalFile, createUploadedFile } from './noteTestActions';
+import { buildLocalFile, createUploadedFile } from './noteActions';
 import { advanceTime, type TestApp } from './testApp';
 
 export const jarPhoto = buildLocalFile({ name: 'jar.jpg', mime: 'image/jpeg' });

@@ -1,4 +1,6 @@
-import { getButton, openNewCase, sendPhoto, waitForViewerImage } from './support/cameraActions';
+import { sendPhoto, waitForViewerImage } from './support/cameraActions';
+import { openNewCase } from './support/caseDetailActions';
+import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone, agent }) => openNewCase(phone, agent));

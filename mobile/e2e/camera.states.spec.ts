@@ -1,4 +1,5 @@
-import { getButton, openNewCase } from './support/cameraActions';
+import { openNewCase } from './support/caseDetailActions';
+import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone, agent }) => openNewCase(phone, agent));

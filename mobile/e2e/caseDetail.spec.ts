@@ -1,5 +1,5 @@
-import { getButton, openNewCase } from './support/cameraActions';
-import { pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
+import { getButton } from './support/locators';
+import { openNewCase, pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone, agent }) => openNewCase(phone, agent));

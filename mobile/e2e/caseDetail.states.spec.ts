@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton, openNewCase } from './support/cameraActions';
-import { pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
+import { getButton } from './support/locators';
+import { openNewCase, pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
 import { createTestCase, createTestCustomer, moveTestCase } from '../../dev/testing/testData';
 

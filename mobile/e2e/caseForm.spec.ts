@@ -1,11 +1,6 @@
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getField,
-  getVisibleText,
-  openEditCaseForm,
-  openNewCaseForm,
-} from './support/formSteps';
+import { openEditCaseForm, openNewCaseForm } from './support/formActions';
+import { getButton, getField, getVisibleText } from './support/locators';
 import { createTestCase, createTestCustomer } from '../../dev/testing/testData';
 
 test('from Store Cases, a complaint for a known customer takes three taps', async ({

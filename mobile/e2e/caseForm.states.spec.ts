@@ -1,13 +1,12 @@
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
-  getField,
   longestCaseTitle,
   longestCustomerFields,
   openEditCaseForm,
   openNewCaseForm,
   searchMobileNumber,
-} from './support/formSteps';
+} from './support/formActions';
+import { getButton, getField } from './support/locators';
 import { createTestCase, createTestCustomer, moveTestCase } from '../../dev/testing/testData';
 
 test.describe('new case', () => {

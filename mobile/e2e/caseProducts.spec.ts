@@ -1,5 +1,10 @@
-import { getButton, openNewCase } from './support/cameraActions';
-import { enterProductCode, getQuantities, pressSheetButton } from './support/caseDetailActions';
+import { getButton } from './support/locators';
+import {
+  openNewCase,
+  enterProductCode,
+  getQuantities,
+  pressSheetButton,
+} from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
 
 const jar = { sku: 'JAR150', ean: '012345678905', name: 'Steel jar', mrp: '1649.00' };

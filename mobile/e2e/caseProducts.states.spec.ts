@@ -1,5 +1,6 @@
-import { getButton, openNewCase } from './support/cameraActions';
+import { getButton } from './support/locators';
 import {
+  openNewCase,
   enterProductCode,
   getQuantities,
   pressSheetButton,

@@ -1,11 +1,10 @@
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
-  getField,
   longestCustomerFields,
   openCustomerProfile,
   searchMobileNumber,
-} from './support/formSteps';
+} from './support/formActions';
+import { getButton, getField } from './support/locators';
 import { createTestCustomer } from '../../dev/testing/testData';
 
 test.beforeEach(({ phone, agent }) => phone.signIn(agent));

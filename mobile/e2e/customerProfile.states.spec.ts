@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   longestCaseTitle,
   longestCustomerFields,
   openCustomerProfile,
-} from './support/formSteps';
+} from './support/formActions';
+import { getButton } from './support/locators';
 import { createTestCase, createTestCustomer, moveTestCase } from '../../dev/testing/testData';
 
 test.beforeEach(({ phone, agent }) => phone.signIn(agent));

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { getButton, getField, openCustomerProfile, searchMobileNumber } from './support/formSteps';
+import { openCustomerProfile, searchMobileNumber } from './support/formActions';
+import { getButton, getField } from './support/locators';
 import { createTestCase, createTestCustomer, moveTestCase } from '../../dev/testing/testData';
 
 test('a new customer’s complaint is in both lists after a restart', async ({

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openNewCase, sendPhoto, waitForViewerImage } from './support/cameraActions';
+import { sendPhoto, waitForViewerImage } from './support/cameraActions';
+import { openNewCase } from './support/caseDetailActions';
+import { getButton } from './support/locators';
 import { regularDisplay } from './support/displays';
 import { expect, test } from './support/fixtures';
 

@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { getButton, openNewCase, sendPhoto, waitForViewerImage } from './support/cameraActions';
+import { sendPhoto, waitForViewerImage } from './support/cameraActions';
+import { openNewCase } from './support/caseDetailActions';
+import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 const contentRequest = /^GET \/attachments\/.*\/content/;

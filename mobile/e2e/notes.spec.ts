@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { getButton, openNewCase, sendPhoto } from './support/cameraActions';
+import { sendPhoto } from './support/cameraActions';
+import { openNewCase } from './support/caseDetailActions';
+import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
 import {
   attachBill,
@@ -11,7 +13,7 @@ import {
   openOnlyCase,
   scrollToTimelineEnd,
   sendNote,
-} from './support/noteSteps';
+} from './support/noteActions';
 import { createTestCase } from '../../dev/testing/testData';
 
 test('acceptance 10: a camera photo shows a thumbnail marked uploaded', async ({

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, openNewCase } from './support/cameraActions';
+import { openNewCase } from './support/caseDetailActions';
+import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
 import {
   attachBill,
@@ -13,7 +14,7 @@ import {
   openOnlyCase,
   scrollToTimelineEnd,
   sendNote,
-} from './support/noteSteps';
+} from './support/noteActions';
 import { createTestCase, moveTestCase } from '../../dev/testing/testData';
 
 const longestBody = 'The jar split at the base on first use. '.repeat(50).replace(/ $/, '!');

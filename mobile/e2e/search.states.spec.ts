@@ -1,10 +1,6 @@
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  longestCustomerFields,
-  searchCaseNumber,
-  searchMobileNumber,
-} from './support/formSteps';
+import { longestCustomerFields, searchCaseNumber, searchMobileNumber } from './support/formActions';
+import { getButton } from './support/locators';
 import { createTestCustomer } from '../../dev/testing/testData';
 
 test.beforeEach(({ phone, agent }) => phone.signIn(agent));

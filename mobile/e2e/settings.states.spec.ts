@@ -26,7 +26,7 @@ test('signing out offline with an unsent note', async ({
   await page.getByRole('button', { name: 'Reached' }).click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByText('Your unsent notes and drafts are kept')).toBeVisible();
+  await expect(page.getByText('Your unsent notes, scans and drafts are kept')).toBeVisible();
   await checkScreenState('settings/sign-out');
 });
 

@@ -1,23 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Phone } from './Phone';
-import { createTestCase } from '../../../dev/testing/testData';
-import type { TestStaff } from '../../../dev/testing/testServer';
-
-export const getButton = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-
-export async function openNewCase(phone: Phone, staff: TestStaff): Promise<void> {
-  const { title } = await createTestCase(staff.api);
-  await phone.signIn(staff);
-  await phone.page.getByRole('button', { name: title }).click();
-}
+import { getButton } from './locators';
+import { attachPhoto } from './noteActions';
 
 /** Takes a photo and sends it as a note. Returns its tile in the timeline. */
 export async function sendPhoto(page: Page, expectedState = 'Uploaded'): Promise<Locator> {
-  for (const name of ['Camera', 'Take photo', 'Use photo', 'Send note']) {
-    await getButton(page, name).click();
-  }
+  await attachPhoto(page);
+  await getButton(page, 'Send note').click();
   const tile = getButton(page, new RegExp(`^Photo-.*, ${expectedState}$`));
   await expect(tile).toBeVisible();
   return tile;

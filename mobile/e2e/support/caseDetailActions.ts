@@ -1,6 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton } from './cameraActions';
+import { getButton } from './locators';
+import type { Phone } from './Phone';
+import { createTestCase } from '../../../dev/testing/testData';
+import type { TestStaff } from '../../../dev/testing/testServer';
+
+export async function openNewCase(phone: Phone, staff: TestStaff): Promise<void> {
+  const { title } = await createTestCase(staff.api);
+  await phone.signIn(staff);
+  await phone.page.getByRole('button', { name: title }).click();
+}
 
 export function pressSheetButton(page: Page, name: string): Promise<void> {
   return page.getByRole('dialog').getByRole('button', { name }).click();

@@ -73,21 +73,3 @@ export async function openUserData({ api, device, queryClient, userId, signal }:
     uploadQueue,
   };
 }
-
-export function hasUnsentWork({
-  caseDrafts,
-  customerDrafts,
-  noteDrafts,
-  resolutionDrafts,
-  productQueue,
-  uploadQueue,
-}: UserData): boolean {
-  return [
-    caseDrafts,
-    customerDrafts,
-    noteDrafts,
-    resolutionDrafts,
-    productQueue.additions,
-    uploadQueue.notes,
-  ].some((store) => Object.keys(store.getState()).length > 0);
-}

@@ -4,7 +4,7 @@ import {
   getLastFocusedLabel,
   openCustomerProfile,
   openNewCaseForm,
-} from '../../../../dev/testing/formSteps';
+} from '../../../../dev/testing/formActions';
 import {
   advanceTime,
   createTestApp,

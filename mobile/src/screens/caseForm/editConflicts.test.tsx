@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openEditCaseForm } from '../../../../dev/testing/formSteps';
+import { openEditCaseForm } from '../../../../dev/testing/formActions';
 import {
   advanceTime,
   createTestApp,

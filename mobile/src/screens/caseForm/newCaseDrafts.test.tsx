@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { applyLiveChange } from '../../../../dev/testing/caseDetailActions';
-import { openNewCaseForm } from '../../../../dev/testing/formSteps';
+import { openNewCaseForm } from '../../../../dev/testing/formActions';
 import {
   advanceTime,
   createTestApp,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openCustomerProfile } from '../../../../dev/testing/formSteps';
+import { openCustomerProfile } from '../../../../dev/testing/formActions';
 import { createTestApp, fillField, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCustomer } from '../../../../dev/testing/testData';
 

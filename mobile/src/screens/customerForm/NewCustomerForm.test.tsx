@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { applyLiveChange } from '../../../../dev/testing/caseDetailActions';
-import { getLastFocusedLabel, openNewCustomerForm } from '../../../../dev/testing/formSteps';
+import { getLastFocusedLabel, openNewCustomerForm } from '../../../../dev/testing/formActions';
 import { createTestApp, fillField, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCustomer } from '../../../../dev/testing/testData';
 import { CrmError } from '../../services/api/CrmError';

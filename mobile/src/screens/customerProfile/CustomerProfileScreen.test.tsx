@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openCustomerProfile } from '../../../../dev/testing/formSteps';
+import { openCustomerProfile } from '../../../../dev/testing/formActions';
 import { advanceTime, createTestApp, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCase, createTestCustomer, moveTestCase } from '../../../../dev/testing/testData';
 

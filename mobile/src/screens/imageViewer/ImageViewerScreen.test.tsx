@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderCaseDetail } from '../../../../dev/testing/caseDetailActions';
-import { chooseFiles } from '../../../../dev/testing/noteTestActions';
+import { chooseFiles } from '../../../../dev/testing/noteActions';
 import { advanceTime, pressControl } from '../../../../dev/testing/testApp';
 import { createImageNote, failImageLoad, jarPhoto } from '../../../../dev/testing/testImages';
 

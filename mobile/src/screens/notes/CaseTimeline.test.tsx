@@ -7,11 +7,11 @@ import { TimelineRow } from './TimelineRow';
 import {
   launchCaseDetail,
   listServerNotes,
-  openTestCase,
   scrollTimelineToRow,
   sendNote,
   type CaseTestApp,
-} from '../../../../dev/testing/noteTestActions';
+} from '../../../../dev/testing/noteActions';
+import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   advanceTime,
   createTestApp,
@@ -109,7 +109,7 @@ describe('queued notes', () => {
     await createTestCase(app.colleague.api);
     await app.launchSignedIn();
     await app.setOnline(false);
-    await openTestCase();
+    await openListedCase();
     await sendNote('Customer came back.');
     expect(screen.getByText('Customer came back.')).toBeVisible();
     expect(screen.queryByText('Case created')).toBeNull();

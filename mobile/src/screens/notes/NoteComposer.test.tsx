@@ -6,9 +6,9 @@ import {
   chooseFiles,
   launchCaseDetail,
   listServerNotes,
-  openTestCase,
   sendNote,
-} from '../../../../dev/testing/noteTestActions';
+} from '../../../../dev/testing/noteActions';
+import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   advanceTime,
   fillField,
@@ -116,7 +116,7 @@ describe('the draft', () => {
     await launchCaseDetail();
     await fillField('Add a note', 'Half typed');
     await pressControl('Back');
-    await openTestCase();
+    await openListedCase();
     expect(getInput()).toHaveDisplayValue('Half typed');
   });
 
@@ -125,7 +125,7 @@ describe('the draft', () => {
     await fillField('Add a note', 'Half typed');
     await chooseFiles(app, buildLocalFile());
     await app.restartApp();
-    await openTestCase();
+    await openListedCase();
     await pressControl('Send note');
     expect(await listServerNotes(app)).toMatchObject([
       { body: 'Half typed', attachments: [{ file_name: 'bill.pdf', upload_state: 'uploaded' }] },

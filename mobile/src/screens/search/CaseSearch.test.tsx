@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { searchCaseNumber } from '../../../../dev/testing/formSteps';
+import { searchCaseNumber } from '../../../../dev/testing/formActions';
 import { createTestApp, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCase, moveTestCase } from '../../../../dev/testing/testData';
 

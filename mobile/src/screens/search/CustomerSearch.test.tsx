@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { searchMobileNumber } from '../../../../dev/testing/formSteps';
+import { searchMobileNumber } from '../../../../dev/testing/formActions';
 import { advanceTime, createTestApp, pressControl } from '../../../../dev/testing/testApp';
 import { createTestCase, createTestCustomer } from '../../../../dev/testing/testData';
 

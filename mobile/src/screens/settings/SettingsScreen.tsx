@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Avatar } from '../../components/Avatar';
 import { Card, RowCard } from '../../components/Card';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useProfile, useSession } from '../../hooks/useSession';
+import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
 import { appearanceOptions, languageOptions } from '../../state/preferences';
 import { space } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -82,10 +82,7 @@ function PhoneSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { preferences, updatePreferences } = usePreferences();
-  const queuedNoteCount = useStore(
-    useSession().uploadQueue.notes,
-    (notes) => Object.keys(notes).length,
-  );
+  const unsentItemCount = useUnsentItemCount();
   return (
     <RowCard>
       <MenuRow
@@ -93,9 +90,9 @@ function PhoneSettings() {
         tone="warning"
         label={t('account.settings.waitingToSend')}
         value={
-          queuedNoteCount === 0
+          unsentItemCount === 0
             ? t('account.settings.nothingWaiting')
-            : t('account.settings.noteCount', { count: queuedNoteCount })
+            : t('account.settings.itemCount', { count: unsentItemCount })
         }
         onPress={() => navigation.navigate('UploadQueue')}
       />

@@ -5,13 +5,12 @@ import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { useApp } from '../../hooks/useApp';
-import { useSession } from '../../hooks/useSession';
-import { hasUnsentWork } from '../../state/userData';
+import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
 
 export function SignOutButton() {
   const { t } = useTranslation();
   const { sessionStore } = useApp();
-  const session = useSession();
+  const unsentItemCount = useUnsentItemCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const isConfirmed = useRef(false);
   return (
@@ -39,7 +38,7 @@ export function SignOutButton() {
           if (isConfirmed.current) void sessionStore.signOut();
         }}
       >
-        {hasUnsentWork(session) && (
+        {unsentItemCount > 0 && (
           <Notice
             tone="warning"
             icon="cloud-upload"

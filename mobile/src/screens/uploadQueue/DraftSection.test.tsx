@@ -5,8 +5,9 @@ import {
   openCustomerProfile,
   openNewCaseForm,
   openNewCustomerForm,
-} from '../../../../dev/testing/formSteps';
-import { buildLocalFile, chooseFiles, openTestCase } from '../../../../dev/testing/noteTestActions';
+} from '../../../../dev/testing/formActions';
+import { buildLocalFile, chooseFiles } from '../../../../dev/testing/noteActions';
+import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   createTestApp,
   fillField,
@@ -32,13 +33,13 @@ async function launchDraftList(writeDraft: WriteDraft) {
 }
 
 const writeNote: WriteDraft = async ({ app }) => {
-  await openTestCase();
+  await openListedCase();
   await fillField('Add a note', text);
   await chooseFiles(app, buildLocalFile());
 };
 
 const writeResolution: WriteDraft = async () => {
-  await openTestCase();
+  await openListedCase();
   await pressControl('Resolve');
   await fillField('How was it resolved?', text);
 };
@@ -50,7 +51,7 @@ const writeNewCase: WriteDraft = async ({ customer }) => {
 };
 
 const writeCaseEdit: WriteDraft = async () => {
-  await openTestCase();
+  await openListedCase();
   await pressControl('Edit');
   await fillField('Description', text);
 };

@@ -6,7 +6,7 @@ import {
   launchCaseDetail,
   listServerNotes,
   sendNote,
-} from '../../../../dev/testing/noteTestActions';
+} from '../../../../dev/testing/noteActions';
 import { pressControl } from '../../../../dev/testing/testApp';
 
 async function launchWithQueuedNote() {

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useProductAdditions } from '../../hooks/useProductAdditions';
 import { useQueuedNotes } from '../../hooks/useQueuedNotes';
+import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
 import type { QueuedNote } from '../../services/uploads/queuedNote';
 import { space } from '../../theme';
 import { QueuedProductCard } from '../caseDetail/products/QueuedProductCard';
@@ -25,7 +26,7 @@ export function UploadQueueScreen() {
   const queuedNotes = useQueuedNotes();
   const productAdditions = useProductAdditions();
   const drafts = useDrafts();
-  const itemCount = queuedNotes.length + productAdditions.length + drafts.length;
+  const itemCount = useUnsentItemCount();
   return (
     <Screen>
       <StackHeader title={t('uploads.title')} />

@@ -66,6 +66,10 @@ describe('a scan that is refused after a store transfer', () => {
     await pressControl('Settings', 'tab');
   });
 
+  test('is counted in Settings', () => {
+    expect(screen.getByRole('button', { name: 'Waiting to send, 1 item' })).toBeVisible();
+  });
+
   test('is listed in Waiting to send with the reason', async () => {
     await pressControl(/Waiting to send/);
 

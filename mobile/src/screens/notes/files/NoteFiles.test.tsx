@@ -9,9 +9,9 @@ import {
   declareFile,
   launchCaseDetail,
   listServerNotes,
-  openTestCase,
   sendNote,
-} from '../../../../../dev/testing/noteTestActions';
+} from '../../../../../dev/testing/noteActions';
+import { openListedCase } from '../../../../../dev/testing/caseDetailActions';
 import { advanceTime, pressControl } from '../../../../../dev/testing/testApp';
 import type { LocalFile } from '../../../domain/localFile';
 
@@ -42,7 +42,7 @@ describe('uploading', () => {
     expect(screen.getAllByText('Pending')).toHaveLength(2);
 
     await app.restartApp();
-    await openTestCase();
+    await openListedCase();
     expect(getFileControl(/\.jpg, Pending$/)).toContainElement(screen.getByTestId('local-image'));
 
     await app.setOnline(true);
@@ -64,7 +64,7 @@ describe('uploading', () => {
 
     await app.setOnline(true);
     await app.signIn(app.colleague);
-    await openTestCase();
+    await openListedCase();
     expect(screen.getByText(/^No notes yet/)).toBeVisible();
     expect(screen.queryByTestId('local-image')).toBeNull();
     expect(await listServerNotes(app)).toEqual([]);

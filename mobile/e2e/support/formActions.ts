@@ -1,5 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { getButton, getField } from './locators';
 import type { CaseDetail, CustomerContact, NewCustomer } from '../../src/domain/models';
 
 export const longestCustomerFields: Partial<NewCustomer> = {
@@ -13,19 +14,6 @@ export const longestCaseTitle = ''.padEnd(
   120,
   'Mixer grinder jar cracked at the base on first use ',
 );
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** Screens below the top one stay in the document, so this skips their texts. */
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export async function searchMobileNumber(page: Page, text: string): Promise<void> {
   await page.getByRole('tab', { name: 'Search' }).click();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { getButton } from './cameraActions';
+import { getButton } from './locators';
 import type { Phone } from './Phone';
 import type { TestStaff } from '../../../dev/testing/testServer';
 

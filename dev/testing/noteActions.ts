@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, createTestApp, fillField, pressControl, type TestApp } from './testApp';
-import { createTestCase } from './testData';
+import { renderCaseDetail } from './caseDetailActions';
+import { fillField, pressControl, scrollList, type TestApp } from './testApp';
 import type { LocalFile } from '../../mobile/src/domain/localFile';
 import type { Note } from '../../mobile/src/domain/models';
 import type { CrmApi } from '../../mobile/src/services/api/CrmApi';
@@ -14,16 +14,10 @@ export type CaseTestApp = TestApp & { caseId: string };
 export async function launchCaseDetail(
   prepareCase?: (app: CaseTestApp) => Promise<unknown>,
 ): Promise<CaseTestApp> {
-  const testApp = createTestApp();
-  const app = { ...testApp, caseId: (await createTestCase(testApp.agent.api)).id };
-  await prepareCase?.(app);
-  await app.launchSignedIn();
-  await openTestCase();
-  return app;
-}
-
-export function openTestCase(): Promise<void> {
-  return pressControl(/Mixer jar cracked/);
+  const { app, caseId } = await renderCaseDetail((testApp, id) =>
+    prepareCase?.({ ...testApp, caseId: id }),
+  );
+  return { ...app, caseId };
 }
 
 export function buildLocalFile(fields: Partial<LocalFile> = {}): LocalFile {
@@ -81,15 +75,6 @@ export async function createUploadedFile(
   await uploadFile();
 }
 
-/** The Jest set-up reports rows of 120 points in a viewport of 390 by 844. */
-export async function scrollTimelineToRow(rowIndex: number): Promise<void> {
-  const y = rowIndex * 120;
-  fireEvent.scroll(screen.getByTestId('case-timeline'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y },
-      contentSize: { width: 390, height: y + 844 },
-      layoutMeasurement: { width: 390, height: 844 },
-    },
-  });
-  await advanceTime();
+export function scrollTimelineToRow(rowIndex: number): Promise<void> {
+  return scrollList(screen.getByTestId('case-timeline'), rowIndex);
 }

@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"net/http"
+	"net/http/pprof"
 	"strconv"
 	"time"
 
@@ -52,10 +53,11 @@ func NewRecorder(pool *pgxpool.Pool, countWebSockets func() int) *Recorder {
 	}
 }
 
-// NewHandler returns the handler that serves GET /metrics.
+// NewHandler returns the handler that serves the metrics and a CPU profile.
 func (r *Recorder) NewHandler() http.Handler {
 	router := chi.NewRouter()
 	router.Method(http.MethodGet, "/metrics", promhttp.HandlerFor(r.registry, promhttp.HandlerOpts{}))
+	router.Get("/debug/pprof/profile", pprof.Profile)
 	return router
 }
 

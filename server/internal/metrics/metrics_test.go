@@ -44,3 +44,11 @@ func TestRecorder(t *testing.T) {
 		})
 	}
 }
+
+func TestHandlerServesCPUProfile(t *testing.T) {
+	handler := NewRecorder(nil, nil).NewHandler()
+
+	profile := sendRequest(t, handler, http.MethodGet, "/debug/pprof/profile?seconds=1")
+
+	assert.Equal(t, "application/x-gzip", http.DetectContentType([]byte(profile)))
+}

@@ -20,8 +20,8 @@ CREATE TABLE cases (
     CONSTRAINT cases_closed_at_check CHECK ((status = 'closed') = (closed_at IS NOT NULL))
 );
 
--- Open cases lie scattered among the closed ones, so a store's lists, searches, counts and
--- workloads read this index alone. It must include every column that they use.
+-- Open cases lie scattered among the closed ones, so lists, searches, counts and workloads read one
+-- of these two indexes alone. Both must include every column that those statements use.
 CREATE INDEX cases_open_by_store_idx ON cases (store_id, created_at DESC, id DESC)
     INCLUDE (
         assignee_id, customer_id, created_by, case_number, updated_at, follow_up_date, closed_at,
@@ -32,7 +32,10 @@ CREATE INDEX cases_open_by_store_idx ON cases (store_id, created_at DESC, id DES
 ALTER TABLE cases SET (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
 
 CREATE INDEX cases_open_by_assignee_idx ON cases (assignee_id, store_id, created_at DESC, id DESC)
-    INCLUDE (status, follow_up_date) WHERE status <> 'closed';
+    INCLUDE (
+        customer_id, created_by, case_number, updated_at, follow_up_date, closed_at,
+        status, search_text, type, category, priority, title
+    ) WHERE status <> 'closed';
 
 CREATE INDEX cases_by_customer_idx ON cases (customer_id, store_id, created_at DESC, id DESC);
 

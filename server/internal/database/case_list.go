@@ -32,7 +32,7 @@ type CaseSummary struct {
 	ClosedAt       *time.Time
 }
 
-// Each of these columns of cases must also be in cases_open_by_store_idx.
+// Each of these columns of cases must also be in the indexes of open cases.
 const caseSummaryColumns = `
 	cases.id, cases.case_number, cases.store_id, cases.customer_id, customers.name, customers.mobile,
 	cases.type, cases.category, cases.priority, cases.title, cases.status,

@@ -116,6 +116,18 @@ func TestStoreIndexCoversListsAndCounts(t *testing.T) {
 	}
 }
 
+func TestAssigneeIndexCoversOwnList(t *testing.T) {
+	t.Parallel()
+	var log statementLog
+	agent := signInAgent(t, withOwnDatabase(t), withStatementLog(t, &log))
+	agent.server.execSQL("DROP INDEX cases_open_by_store_idx, cases_by_customer_idx")
+
+	statements := log.recordGet(agent, "/cases?scope=mine&q=kettle")
+
+	plan := explainGenericPlan(t, agent.server.db, statements[len(statements)-1])
+	assert.Contains(t, plan, "Index Only Scan using cases_open_by_assignee_idx")
+}
+
 // explainGenericPlan disables the scans that PostgreSQL prefers on a small table.
 func explainGenericPlan(t *testing.T, db *database.DB, statement string) string {
 	t.Helper()

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { describeContract } from './backends';
 import {
   createTestCase,

@@ -78,15 +78,13 @@ export function createSimulatedUser({
       randomBytes(1 + drawInteger(maxFileBytes)),
     );
     const files = await Promise.all(contents.map(storeFile));
-    await app
-      .getSession()
-      .uploadQueue.enqueueNote({
-        idempotencyKey: randomUUID(),
-        caseId,
-        caseNumber: '',
-        body,
-        files,
-      });
+    await app.getSession().uploadQueue.enqueueNote({
+      idempotencyKey: randomUUID(),
+      caseId,
+      caseNumber: '',
+      body,
+      files,
+    });
     expectedCase.notes.push({ body, fileHashes: contents.map(hashContent) });
   }
 

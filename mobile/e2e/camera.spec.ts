@@ -1,7 +1,7 @@
 import { sendPhoto, waitForViewerImage } from './support/cameraActions';
 import { openNewCase } from './support/caseDetailActions';
-import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 test.beforeEach(({ phone, agent }) => openNewCase(phone, agent));
 

@@ -1,6 +1,6 @@
 import { openNewCase } from './support/caseDetailActions';
-import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 test.beforeEach(({ phone, agent }) => openNewCase(phone, agent));
 

@@ -1,6 +1,6 @@
-import { getButton } from './support/locators';
 import { openNewCase, pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 test.beforeEach(({ phone, agent }) => openNewCase(phone, agent));
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton } from './support/locators';
 import { openNewCase, pressSheetButton, waitForSheetToClose } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createTestCase, createTestCustomer, moveTestCase } from '../../dev/testing/testData';
 
 const caseRequestPattern = /^GET \/cases\/[0-9a-f-]{36}$/;

@@ -1,4 +1,3 @@
-import { getButton } from './support/locators';
 import {
   openNewCase,
   enterProductCode,
@@ -6,6 +5,7 @@ import {
   pressSheetButton,
 } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const jar = { sku: 'JAR150', ean: '012345678905', name: 'Steel jar', mrp: '1649.00' };
 

@@ -1,4 +1,3 @@
-import { getButton } from './support/locators';
 import {
   openNewCase,
   enterProductCode,
@@ -7,6 +6,7 @@ import {
   waitForSheetToClose,
 } from './support/caseDetailActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const refrigerator = {
   sku: 'FRIDGE653LSIDEBYSIDE',

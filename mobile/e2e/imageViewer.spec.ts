@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { sendPhoto, waitForViewerImage } from './support/cameraActions';
 import { openNewCase } from './support/caseDetailActions';
-import { getButton } from './support/locators';
 import { regularDisplay } from './support/displays';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const viewportWidth = regularDisplay.viewport.width;
 const centre = { x: viewportWidth / 2, y: regularDisplay.viewport.height / 2 };

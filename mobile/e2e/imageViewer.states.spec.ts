@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { sendPhoto, waitForViewerImage } from './support/cameraActions';
 import { openNewCase } from './support/caseDetailActions';
-import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const contentRequest = /^GET \/attachments\/.*\/content/;
 

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 import { sendPhoto } from './support/cameraActions';
 import { openNewCase } from './support/caseDetailActions';
-import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   attachBill,
   billFile,

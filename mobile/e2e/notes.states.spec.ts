@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { openNewCase } from './support/caseDetailActions';
-import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   attachBill,
   attachPhoto,

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RefreshErrorNotice } from './RequestErrorNotice';
-import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 import type { CaseSummary } from '../../domain/models';
 import type { CaseListQuery } from '../../hooks/useCaseList';
+import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { space } from '../../theme';
 
 /**

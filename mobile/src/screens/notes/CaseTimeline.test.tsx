@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { TimelineRow } from './TimelineRow';
+import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   launchCaseDetail,
   listServerNotes,
@@ -11,7 +12,6 @@ import {
   sendNote,
   type CaseTestApp,
 } from '../../../../dev/testing/noteActions';
-import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   advanceTime,
   createTestApp,

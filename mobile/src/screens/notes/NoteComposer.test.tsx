@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   attachCameraPhoto,
   buildLocalFile,
@@ -8,7 +9,6 @@ import {
   listServerNotes,
   sendNote,
 } from '../../../../dev/testing/noteActions';
-import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   advanceTime,
   fillField,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { buildPasswordSchema, type PasswordValues } from './passwordSchema';
 import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/FormLayout';
 import { StackHeader } from '../../components/Header';
@@ -18,7 +19,6 @@ import { CrmError, isUnconfirmedFailure } from '../../services/api/CrmError';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { RequestErrorNotice } from '../common/RequestErrorNotice';
 import { useTextFieldProps } from '../common/useTextFieldProps';
-import { buildPasswordSchema, type PasswordValues } from './passwordSchema';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();

@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PreferenceRow } from './PreferenceRow';
+import { SignOutButton } from './SignOutButton';
 import { Avatar } from '../../components/Avatar';
 import { Card, RowCard } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
@@ -15,8 +17,6 @@ import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
 import { appearanceOptions, languageOptions } from '../../state/preferences';
 import { space } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { PreferenceRow } from './PreferenceRow';
-import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

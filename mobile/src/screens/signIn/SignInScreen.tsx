@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignInForm } from './SignInForm';
 import logo from '../../../assets/logo.png';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { RejectionCode } from '../../state/sessionStore';
 import { createStyleHook, space } from '../../theme';
-import { SignInForm } from './SignInForm';
 
 /** Keeps the switch and the button, which follow the password, above the keyboard. */
 const keyboardOffset = 150;

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStore } from '../../../../dev/fakes/server/FakeBackend';
+import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   openCustomerProfile,
   openNewCaseForm,
   openNewCustomerForm,
 } from '../../../../dev/testing/formActions';
 import { buildLocalFile, chooseFiles } from '../../../../dev/testing/noteActions';
-import { openListedCase } from '../../../../dev/testing/caseDetailActions';
 import {
   createTestApp,
   fillField,

@@ -1,6 +1,6 @@
-import type { Tokens } from '../../domain/models';
 import { createAuthorizer } from './authorizer';
 import { CrmError } from './CrmError';
+import type { Tokens } from '../../domain/models';
 
 function createExpiredSession() {
   const credentials = {

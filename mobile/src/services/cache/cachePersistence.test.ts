@@ -1,7 +1,7 @@
-import { MemoryStorage } from '../../../../dev/fakes/MemoryStorage';
-import { FakeNetwork } from '../../../../dev/fakes/server/FakeNetwork';
 import { maxCacheCharacters, persistQueryCache, restoreQueryCache } from './cachePersistence';
 import { createQueryClient, transientGcTimeMs } from './queryClient';
+import { MemoryStorage } from '../../../../dev/fakes/MemoryStorage';
+import { FakeNetwork } from '../../../../dev/fakes/server/FakeNetwork';
 
 function createPersistedCache() {
   const storage = new MemoryStorage();

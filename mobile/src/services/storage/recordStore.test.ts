@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { MemoryStorage } from '../../../../dev/fakes/MemoryStorage';
 import { openRecordStore } from './recordStore';
+import { MemoryStorage } from '../../../../dev/fakes/MemoryStorage';
 
 const textFormat = { schema: z.string(), migrations: [] };
 

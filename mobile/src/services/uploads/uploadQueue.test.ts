@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { openUploadQueue } from './uploadQueue';
 import { createFakeDevice } from '../../../../dev/fakes/fakeDevice';
 import { buildStore, FakeBackend } from '../../../../dev/fakes/server/FakeBackend';
 import { FakeNetwork } from '../../../../dev/fakes/server/FakeNetwork';
 import { createTestCase, moveTestCase } from '../../../../dev/testing/testData';
-import { openUploadQueue } from './uploadQueue';
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 

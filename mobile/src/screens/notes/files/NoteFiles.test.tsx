@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { openListedCase } from '../../../../../dev/testing/caseDetailActions';
 import {
   attachCameraPhoto,
   buildLocalFile,
@@ -11,7 +12,6 @@ import {
   listServerNotes,
   sendNote,
 } from '../../../../../dev/testing/noteActions';
-import { openListedCase } from '../../../../../dev/testing/caseDetailActions';
 import { advanceTime, pressControl } from '../../../../../dev/testing/testApp';
 import type { LocalFile } from '../../../domain/localFile';
 

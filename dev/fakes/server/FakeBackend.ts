@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { LiveEvent, Profile, Store } from '../../../mobile/src/domain/models';
-import type { CrmApi } from '../../../mobile/src/services/api/CrmApi';
 import { createCaseReadHandlers } from './caseReads';
 import { createCaseWriteHandlers } from './caseWrites';
 import { createCustomerHandlers } from './customers';
@@ -15,6 +13,8 @@ import {
 import { createNoteHandlers } from './notes';
 import { createProductHandlers } from './products';
 import { createStaffHandlers } from './staff';
+import type { LiveEvent, Profile, Store } from '../../../mobile/src/domain/models';
+import type { CrmApi } from '../../../mobile/src/services/api/CrmApi';
 
 type Transport = (
   name: RequestName,

@@ -1,7 +1,7 @@
+import type { RequestName } from './fakeDatabase';
 import type { CrmApi } from '../../../mobile/src/services/api/CrmApi';
 import { CrmError, type CrmErrorCode } from '../../../mobile/src/services/api/CrmError';
 import type { NetworkMonitor } from '../../../mobile/src/services/device/networkMonitor';
-import type { RequestName } from './fakeDatabase';
 
 /** Replaces a request. Calling `handleRequest` lets the server process it. */
 type Interceptor = (handleRequest: () => unknown) => unknown;

@@ -1,9 +1,3 @@
-import { convertToZonedTime } from '../../../mobile/src/domain/calendarDate';
-import { normalizeCaseNumber } from '../../../mobile/src/domain/caseNumber';
-import { normalizeMobileNumber } from '../../../mobile/src/domain/mobileNumber';
-import type { CaseStatus } from '../../../mobile/src/domain/models';
-import { normalizeText } from '../../../mobile/src/domain/text';
-import type { CaseQuery } from '../../../mobile/src/services/api/CrmApi';
 import {
   buildCaseDetail,
   buildCaseSummary,
@@ -15,6 +9,12 @@ import {
 } from './caseRecords';
 import type { CaseRecord, Handlers, RequestContext } from './fakeDatabase';
 import { requireFound, selectPage } from './requestRules';
+import { convertToZonedTime } from '../../../mobile/src/domain/calendarDate';
+import { normalizeCaseNumber } from '../../../mobile/src/domain/caseNumber';
+import { normalizeMobileNumber } from '../../../mobile/src/domain/mobileNumber';
+import type { CaseStatus } from '../../../mobile/src/domain/models';
+import { normalizeText } from '../../../mobile/src/domain/text';
+import type { CaseQuery } from '../../../mobile/src/services/api/CrmApi';
 
 export function createCaseReadHandlers(
   context: RequestContext,

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { CaseRecord, RequestContext } from './fakeDatabase';
+import { advanceTimestamp, requireFound, selectPage } from './requestRules';
 import { convertToZonedTime } from '../../../mobile/src/domain/calendarDate';
 import type {
   CaseDetail,
@@ -10,8 +12,6 @@ import type {
   Note,
 } from '../../../mobile/src/domain/models';
 import { CrmError } from '../../../mobile/src/services/api/CrmError';
-import type { CaseRecord, RequestContext } from './fakeDatabase';
-import { advanceTimestamp, requireFound, selectPage } from './requestRules';
 
 export const statusTransitions: Record<CaseStatus, CaseStatus[]> = {
   new: ['in_progress', 'on_hold', 'resolved'],

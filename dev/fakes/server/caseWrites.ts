@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatCaseNumber } from '../../../mobile/src/domain/caseNumber';
-import type { CasePatch, CaseStatus } from '../../../mobile/src/domain/models';
-import { normalizeText } from '../../../mobile/src/domain/text';
-import { CrmError } from '../../../mobile/src/services/api/CrmError';
 import {
   buildCaseDetail,
   findCase,
@@ -25,6 +21,10 @@ import {
   writeOnce,
 } from './requestRules';
 import { listActiveStaff } from './staff';
+import { formatCaseNumber } from '../../../mobile/src/domain/caseNumber';
+import type { CasePatch, CaseStatus } from '../../../mobile/src/domain/models';
+import { normalizeText } from '../../../mobile/src/domain/text';
+import { CrmError } from '../../../mobile/src/services/api/CrmError';
 
 function validateCase({ database }: RequestContext, record: CaseRecord, note = ''): CaseRecord {
   const title = normalizeText(record.title);

@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { normalizeMobileNumber } from '../../../mobile/src/domain/mobileNumber';
-import type { Customer } from '../../../mobile/src/domain/models';
-import { normalizeText } from '../../../mobile/src/domain/text';
-import { CrmError } from '../../../mobile/src/services/api/CrmError';
 import { findCustomer } from './caseRecords';
 import type { Handlers, RequestContext } from './fakeDatabase';
 import {
@@ -13,6 +9,10 @@ import {
   requireValidFields,
   writeOnce,
 } from './requestRules';
+import { normalizeMobileNumber } from '../../../mobile/src/domain/mobileNumber';
+import type { Customer } from '../../../mobile/src/domain/models';
+import { normalizeText } from '../../../mobile/src/domain/text';
+import { CrmError } from '../../../mobile/src/services/api/CrmError';
 
 const emailPattern = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CrmServer, SessionCredentials } from '../../../mobile/src/services/api/CrmApi';
-import { CrmError } from '../../../mobile/src/services/api/CrmError';
 import type { FakeBackend } from './FakeBackend';
 import type { Account } from './fakeDatabase';
 import type { FakeNetwork } from './FakeNetwork';
 import { requireFound } from './requestRules';
+import type { CrmServer, SessionCredentials } from '../../../mobile/src/services/api/CrmApi';
+import { CrmError } from '../../../mobile/src/services/api/CrmError';
 
 /** Connects a phone to `backend` through `network`. A token is "<account id> <random id>". */
 export function createFakeCrmServer(backend: FakeBackend, network: FakeNetwork): CrmServer {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CrmApi } from '../../../mobile/src/services/api/CrmApi';
 import type {
   CaseDetail,
   Category,
@@ -10,6 +9,7 @@ import type {
   Product,
   Profile,
 } from '../../../mobile/src/domain/models';
+import type { CrmApi } from '../../../mobile/src/services/api/CrmApi';
 
 export interface Account {
   profile: Profile;

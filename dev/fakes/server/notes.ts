@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { NewNote, Note } from '../../../mobile/src/domain/models';
-import { normalizeText } from '../../../mobile/src/domain/text';
-import { CrmError } from '../../../mobile/src/services/api/CrmError';
 import {
   findCase,
   insertNote,
@@ -12,6 +9,9 @@ import {
 } from './caseRecords';
 import type { Handlers, RequestContext } from './fakeDatabase';
 import { checkLength, requireFound, requireValidFields, writeOnce } from './requestRules';
+import type { NewNote, Note } from '../../../mobile/src/domain/models';
+import { normalizeText } from '../../../mobile/src/domain/text';
+import { CrmError } from '../../../mobile/src/services/api/CrmError';
 
 const maxAttachmentCount = 5;
 const maxAttachmentBytes = 10 * 1024 * 1024;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CaseProduct, Product } from '../../../mobile/src/domain/models';
-import { convertDevanagariDigits, normalizeText } from '../../../mobile/src/domain/text';
-import { CrmError } from '../../../mobile/src/services/api/CrmError';
 import { findCase, findEditableCase, publishCaseEvent } from './caseRecords';
 import type { CaseRecord, Handlers, RequestContext } from './fakeDatabase';
 import { requireFound, requireValidFields, writeOnce } from './requestRules';
+import type { CaseProduct, Product } from '../../../mobile/src/domain/models';
+import { convertDevanagariDigits, normalizeText } from '../../../mobile/src/domain/text';
+import { CrmError } from '../../../mobile/src/services/api/CrmError';
 
 const barcodePattern = /^([0-9]{8}|[0-9]{12,14})$/;
 const skuPattern = /^[A-Z0-9]{1,20}$/;

@@ -1,7 +1,7 @@
+import type { RequestContext } from './fakeDatabase';
 import type { FieldErrorCode } from '../../../mobile/src/domain/models';
 import { countCodePoints } from '../../../mobile/src/domain/text';
 import { CrmError } from '../../../mobile/src/services/api/CrmError';
-import type { RequestContext } from './fakeDatabase';
 
 const pageSize = 30;
 

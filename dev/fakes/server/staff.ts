@@ -1,7 +1,7 @@
-import type { Profile } from '../../../mobile/src/domain/models';
 import { getFollowUpState, listOpenCases } from './caseRecords';
 import type { Handlers, RequestContext } from './fakeDatabase';
 import { checkLength, requireFound, requireManager, requireValidFields } from './requestRules';
+import type { Profile } from '../../../mobile/src/domain/models';
 
 const maxPasswordBytes = 72;
 

@@ -72,7 +72,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   tabHeader: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  stackHeader: { gap: space.xs, paddingHorizontal: 6, paddingBottom: space.xs },
+  stackHeader: { gap: space.xs, paddingLeft: 6, paddingRight: 10, paddingBottom: space.xs },
   titles: { flex: 1 },
   stackTitle: { flex: 1, marginRight: space.sm },
 }));

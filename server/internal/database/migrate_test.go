@@ -1,8 +1,6 @@
 package database_test
 
 import (
-	"context"
-	"crypto/rand"
 	"io/fs"
 	"net/url"
 	"strings"
@@ -51,17 +49,18 @@ func TestMigrateCanBeRepeated(t *testing.T) {
 
 func TestMigrateNeedsNoSuperuser(t *testing.T) {
 	t.Parallel()
-	role, password := "tillside_test_"+strings.ToLower(rand.Text()), rand.Text()
-	require.NoError(t, databasetest.ExecOnServer(t.Context(),
-		"CREATE ROLE "+role+" LOGIN PASSWORD '"+password+"' ROLE CURRENT_USER"))
-	t.Cleanup(func() {
-		assert.NoError(t, databasetest.ExecOnServer(context.WithoutCancel(t.Context()), "DROP ROLE "+role))
-	})
-	ownerURL, err := url.Parse(databasetest.CreateEmpty(t, "OWNER", role))
+	ownerURL, err := url.Parse(databasetest.CreateEmpty(t))
 	require.NoError(t, err)
-	ownerURL.User = url.UserPassword(role, password)
+	// Any owner can assume this built-in role, so the test needs no permission to create one.
+	require.NoError(t, databasetest.ExecOnServer(t.Context(),
+		"GRANT CREATE ON DATABASE "+strings.TrimPrefix(ownerURL.Path, "/")+" TO pg_database_owner"))
+	query := ownerURL.Query()
+	query.Set("role", "pg_database_owner")
+	ownerURL.RawQuery = query.Encode()
+	db := databasetest.Open(t, ownerURL.String())
+	require.Equal(t, "off", databasetest.QueryValue[string](t, db, "SHOW is_superuser"))
 
-	assert.NoError(t, databasetest.Open(t, ownerURL.String()).Migrate(t.Context()))
+	assert.NoError(t, db.Migrate(t.Context()))
 }
 
 func TestMigrateRefusesDatabaseThatCannotSearchUnicodeText(t *testing.T) {

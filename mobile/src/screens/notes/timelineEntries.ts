@@ -20,11 +20,6 @@ function isSameNote(note: Note, queuedNote: QueuedNote): boolean {
   return note.id === queuedNote.noteId || note.idempotency_key === queuedNote.idempotencyKey;
 }
 
-/** A comment is empty once its only file has been discarded. */
-function hasContent({ kind, body, attachments }: Note): boolean {
-  return kind !== 'comment' || body !== '' || attachments.length > 0;
-}
-
 /** A note has the same key before and after it is sent, so its row stays mounted. */
 function mergeNotes(notes: Note[], queuedNotes: QueuedNote[]): TimelineEntry[] {
   const queuedEntries = queuedNotes
@@ -34,7 +29,7 @@ function mergeNotes(notes: Note[], queuedNotes: QueuedNote[]): TimelineEntry[] {
       type: 'note',
       queuedNote,
     }));
-  const serverEntries = notes.filter(hasContent).map<TimelineEntry>((note) => ({
+  const serverEntries = notes.map<TimelineEntry>((note) => ({
     key: note.idempotency_key ?? note.id,
     type: 'note',
     note,

@@ -32,7 +32,8 @@ async function dragFingers(page: Page, fingerRanges: [number, number][]) {
 }
 
 async function doubleTapImage(page: Page, expectedScale: number) {
-  await page.mouse.dblclick(centre.x, centre.y);
+  // The gesture handler misses two taps that have no duration.
+  await page.mouse.dblclick(centre.x, centre.y, { delay: 40 });
   await expect.poll(async () => (await measureImage(page)).scale).toBeCloseTo(expectedScale);
 }
 

@@ -150,6 +150,22 @@ test('a sign-in that fails on a storage error leaves no stored session', async (
   expect(readAllStorage()).toBe('');
 });
 
+test('a session stored in format version 1 opens', async () => {
+  app.network.setOnline(false);
+  app.device.keyValueStorage.items.set('hasSession', 'true');
+  app.device.secureStorage.items.set(
+    'session',
+    `{"version":1,"value":{"refreshToken":"${app.agent.profile.id}","profile":{"id":"user",
+      "email":"a@example.com","display_name":"Kavya Iyer","role":"agent","active":true,
+      "store_id":"store","store":{"id":"store","code":"AND","name":"Andheri","city":"Mumbai",
+      "time_zone":"Asia/Kolkata"}}}}`,
+  );
+
+  await app.launchApp();
+
+  expect(screen.getByText('Andheri')).toBeVisible();
+});
+
 test('a damaged cache does not end the session', async () => {
   await app.launchSignedIn();
   app.device.keyValueStorage.items.set('queryCache', '{"version":1,"val');

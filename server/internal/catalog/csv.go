@@ -104,8 +104,8 @@ func (r *csvReader) readRecord() (record, error) {
 }
 
 // checkCellCount detects a missing value, and an unquoted delimiter, with which the price 1,499
-// would be read as 1. Trailing delimiters pass if the last column is validated, because a shifted
-// value is then either refused in that column or pushed beyond it.
+// would be read as 1. Trailing delimiters pass if the last column is required, because a shift
+// then moves its value beyond the header.
 func (r *csvReader) checkCellCount(cells []string, lineNumber int) error {
 	columnCount := len(r.header)
 	if len(cells) < columnCount {
@@ -113,8 +113,8 @@ func (r *csvReader) checkCellCount(cells []string, lineNumber int) error {
 			len(cells), columnCount, r.parser.Comma)
 	}
 	extraCells := cells[columnCount:]
-	isLastColumnValidated := slices.Contains(columnNames, r.header[columnCount-1])
-	if len(extraCells) > 0 && (!isLastColumnValidated || slices.ContainsFunc(extraCells, hasText)) {
+	isLastColumnRequired := slices.Contains([]string{"sku", "name", "mrp"}, r.header[columnCount-1])
+	if len(extraCells) > 0 && (!isLastColumnRequired || slices.ContainsFunc(extraCells, hasText)) {
 		return newLineError(lineNumber, "the row has %d values but the header has %d: quote each value that contains %q",
 			len(cells), columnCount, r.parser.Comma)
 	}

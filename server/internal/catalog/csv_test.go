@@ -126,8 +126,12 @@ func TestInvalidCSVLayoutIsReported(t *testing.T) {
 }
 
 func TestUnquotedPriceThatShiftsIntoAnEmptyColumnIsReported(t *testing.T) {
-	for _, lastColumnName := range []string{"notes", ""} {
-		_, err := readCSV(t, "sku,ean,name,mrp,"+lastColumnName+"\nA2,,Kettle,1,499,\n")
+	for _, content := range []string{
+		"sku,ean,name,mrp,notes\nA2,,Kettle,1,499,",
+		"sku,ean,name,mrp,\nA2,,Kettle,1,499,",
+		"sku,name,mrp,notes,ean\nA2,Kettle,1,499,,",
+	} {
+		_, err := readCSV(t, content)
 
 		assert.ErrorContains(t, err, "line 2: the row has 6 values but the header has 5")
 	}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useIsInForeground } from './useIsInForeground';
 import { useIsOnline } from './useIsOnline';
+import { prefetchChangedCases } from './useOfflinePrefetch';
 import { useSession } from './useSession';
 import type { LiveEvent } from '../domain/models';
 import { createBatcher } from '../services/cache/batcher';
@@ -21,7 +22,9 @@ export function useLiveUpdates(onCasesAssigned: (caseIds: string[]) => void): vo
         .filter(({ type }) => type === 'case_assigned')
         .flatMap((event) => event.case_id ?? []);
       if (assignedCaseIds.length > 0) reportAssignedCases([...new Set(assignedCaseIds)]);
-      return invalidateForEvents(queryClient, events);
+      const invalidation = invalidateForEvents(queryClient, events);
+      prefetchChangedCases(api, queryClient, events);
+      return invalidation;
     });
     const unsubscribe = api.subscribeToEvents(batcher.addItem);
     return () => {

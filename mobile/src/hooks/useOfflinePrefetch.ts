@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { buildCaseQueryOptions } from './useCase';
@@ -6,7 +6,8 @@ import { useCaseList } from './useCaseList';
 import { useIsOnline } from './useIsOnline';
 import { useCategories, useNoteTemplates } from './useReferenceData';
 import { useSession } from './useSession';
-import type { CaseDetail, CaseSummary } from '../domain/models';
+import type { CaseDetail, CaseList, CaseSummary, LiveEvent } from '../domain/models';
+import type { CrmApi } from '../services/api/CrmApi';
 import { queryKeys } from '../services/cache/queryKeys';
 
 const firstPageSize = 30;
@@ -18,8 +19,25 @@ function hasRecentDetail(queryClient: QueryClient, summary: CaseSummary): boolea
   const state = queryClient.getQueryState<CaseDetail>(queryKeys.case(summary.id));
   return (
     state?.data?.updated_at === summary.updated_at &&
-    (!state.isInvalidated || Date.now() - state.dataUpdatedAt < maxDetailAgeMs)
+    (!state.isInvalidated || Math.abs(Date.now() - state.dataUpdatedAt) < maxDetailAgeMs)
   );
+}
+
+/** Refetches those of the user's own cases whose notes or products `events` report as changed. */
+export function prefetchChangedCases(
+  api: CrmApi,
+  queryClient: QueryClient,
+  events: LiveEvent[],
+): void {
+  const myCases = queryClient.getQueryData<InfiniteData<CaseList>>(
+    queryKeys.caseList({ scope: 'mine' }),
+  );
+  for (const { id } of myCases?.pages[0]?.items ?? []) {
+    const isChanged = events.some(
+      (event) => event.type === 'case_activity' && event.case_id === id,
+    );
+    if (isChanged) void queryClient.prefetchQuery(buildCaseQueryOptions(api, id));
+  }
 }
 
 /** Caches what the user needs offline: both lists, their own cases' details and reference data. */

@@ -95,3 +95,16 @@ test('a return to the foreground downloads no unchanged case again', async () =>
 
   expect(app.network.listRequests('getCase')).toHaveLength(1);
 });
+
+test('a colleague’s note on a case of mine is readable offline', async () => {
+  const app = createTestApp();
+  const { id } = await createTestCase(app.agent.api, { title: 'Kettle leaks' });
+  await app.launchSignedIn();
+  await app.colleague.api.createNote(id, { body: 'Replacement ordered.' }, randomUUID());
+  await advanceTime();
+  await app.setOnline(false);
+
+  await pressControl(/Kettle leaks/);
+
+  expect(screen.getByText('Replacement ordered.')).toBeOnTheScreen();
+});

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CaseLink } from './CaseLink';
 import { Card, Divider } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useStoreCalendar } from '../../hooks/useStoreCalendar';
 import { formatTimestamp } from '../../i18n/dateFormat';
 import type { QueuedNote } from '../../services/uploads/queuedNote';
-import { sizes, space } from '../../theme';
+import { space } from '../../theme';
 import { summarizeCall } from '../notes/eventSummary';
 import { NoteFiles } from '../notes/files/NoteFiles';
 import { QueuedNoteActions } from '../notes/QueuedNoteActions';
@@ -18,24 +16,16 @@ import { QueuedNoteState } from '../notes/QueuedNoteState';
 export function QueuedNoteCard({ queuedNote }: { queuedNote: QueuedNote }) {
   const { caseId, caseNumber, body, callOutcome, files, queuedAt } = queuedNote;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const calendar = useStoreCalendar();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Touchable
-          aria-label={t('uploads.openCase', { caseNumber })}
-          onPress={() => navigation.navigate('CaseDetail', { caseId })}
+        <CaseLink
+          caseId={caseId}
+          caseNumber={caseNumber}
+          caption={formatTimestamp(t, queuedAt, calendar)}
           style={styles.caseLink}
-        >
-          <View style={styles.caseNumber}>
-            <Text variant="subheading">{caseNumber}</Text>
-            <Icon name="chevron-right" />
-          </View>
-          <Text variant="caption" color="textSecondary">
-            {formatTimestamp(t, queuedAt, calendar)}
-          </Text>
-        </Touchable>
+        />
         <QueuedNoteState queuedNote={queuedNote} />
       </View>
       <Divider />
@@ -55,6 +45,5 @@ export function QueuedNoteCard({ queuedNote }: { queuedNote: QueuedNote }) {
 const styles = StyleSheet.create({
   card: { gap: space.sm, marginBottom: space.md, paddingVertical: space.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  caseLink: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  caseNumber: { flexDirection: 'row', alignItems: 'center' },
+  caseLink: { flexGrow: 1 },
 });

@@ -4,16 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DraftSection } from './DraftSection';
 import { QueuedNoteCard } from './QueuedNoteCard';
+import { QueuedProductCard } from './QueuedProductCard';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useProductAdditions } from '../../hooks/useProductAdditions';
 import { useQueuedNotes } from '../../hooks/useQueuedNotes';
-import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
 import type { QueuedNote } from '../../services/uploads/queuedNote';
 import { space } from '../../theme';
-import { QueuedProductCard } from '../caseDetail/products/QueuedProductCard';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { NoteSheetProvider } from '../notes/sheets/NoteSheetProvider';
 
@@ -26,13 +25,13 @@ export function UploadQueueScreen() {
   const queuedNotes = useQueuedNotes();
   const productAdditions = useProductAdditions();
   const drafts = useDrafts();
-  const itemCount = useUnsentItemCount();
+  const isEmpty = [queuedNotes, productAdditions, drafts].every((items) => items.length === 0);
   return (
     <Screen>
       <StackHeader title={t('uploads.title')} />
       <OfflineBanner message={t('uploads.offline')} />
       <NoteSheetProvider>
-        {itemCount === 0 ? (
+        {isEmpty ? (
           <EmptyState
             icon="cloud-done"
             tone="secondary"
